@@ -1,0 +1,165 @@
+import type { TeeSet } from '@golf/core/schemas/course';
+import type { PlayerResult } from '@golf/core/schemas/results';
+import type { HolesPlayed, RoundStatus } from '@golf/core/schemas/round';
+import type { Outcome, ScoreWrite } from '@golf/core/schemas/score';
+import type { GameConfig, GameType } from '@golf/core/schemas/sideGame';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { courses } from '../courses/tables';
+import { createdAt, instant, visibility } from '../database/columns';
+import { tripMembers, trips } from '../trips/tables';
+
+const account = () => uuid().references(() => users.id, { onDelete: 'set null' });
+
+/** The triggers that freeze a locked round are in migrations/0001_locking.sql. */
+export const rounds = pgTable(
+  'rounds',
+  {
+    id: uuid().primaryKey(),
+    /** Every change to a round or its rows adds one, which is how a score write notices that it has raced. */
+    version: integer().notNull().default(1),
+    hostId: uuid()
+      .notNull()
+      .references(() => users.id),
+    formerHostIds: uuid().array().notNull().default([]),
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id),
+    courseName: text().notNull(),
+    teeSetId: uuid().notNull(),
+    tees: jsonb().$type<TeeSet[]>().notNull(),
+    date: date().notNull(),
+    tripId: uuid().references(() => trips.id, { onDelete: 'set null' }),
+    holes: text().$type<HolesPlayed>().notNull(),
+    startHole: integer().notNull(),
+    status: text().$type<RoundStatus>().notNull(),
+    visibility: visibility(),
+    lockedAt: instant(),
+    incomplete: boolean().notNull().default(false),
+    pcc: integer().notNull().default(0),
+    note: text().notNull().default(''),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.hostId), index().on(table.tripId), index().on(table.courseId)],
+);
+
+const ofRound = () =>
+  uuid()
+    .notNull()
+    .references(() => rounds.id, { onDelete: 'cascade' });
+
+export const roundPlayers = pgTable(
+  'round_players',
+  {
+    id: uuid().primaryKey(),
+    roundId: ofRound(),
+    seat: integer().notNull(),
+    userId: account(),
+    guestName: text(),
+    tripMemberId: uuid().references(() => tripMembers.id, { onDelete: 'set null' }),
+    teeSetId: uuid().notNull(),
+    handicapIndex: doublePrecision(),
+    courseHandicap: integer(),
+    courseHandicapTyped: boolean().notNull().default(false),
+    withdrawn: boolean().notNull().default(false),
+    visibility: visibility(),
+    claimToken: text().unique('round_players_claim_token'),
+    /** Written once, at the lock. */
+    result: jsonb().$type<PlayerResult>(),
+  },
+  (table) => [
+    unique('round_players_in_round').on(table.roundId, table.id),
+    unique('round_players_one_seat_each').on(table.userId, table.roundId),
+    index().on(table.tripMemberId),
+    check('round_players_seat', sql`${table.seat} between 1 and 10`),
+  ],
+);
+
+export const holeScores = pgTable(
+  'hole_scores',
+  {
+    roundId: uuid().notNull(),
+    roundPlayerId: uuid().notNull(),
+    hole: integer().notNull(),
+    strokes: integer(),
+    pickedUp: boolean().notNull().default(false),
+    putts: integer(),
+    updatedAt: instant().notNull(),
+    updatedBy: uuid(),
+    strokesStamp: text(),
+    puttsStamp: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.roundId, table.roundPlayerId, table.hole] }),
+    foreignKey({
+      name: 'hole_scores_seat',
+      columns: [table.roundId, table.roundPlayerId],
+      foreignColumns: [roundPlayers.roundId, roundPlayers.id],
+    }).onDelete('cascade'),
+    check('hole_scores_strokes', sql`${table.strokes} between 1 and 15`),
+  ],
+);
+
+export const sideGames = pgTable(
+  'side_games',
+  {
+    id: uuid().notNull(),
+    roundId: ofRound(),
+    position: integer().notNull(),
+    type: text().$type<GameType>().notNull(),
+    stake: integer().notNull(),
+    config: jsonb().$type<GameConfig>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.roundId, table.id] })],
+);
+
+export const wolfChoices = pgTable(
+  'wolf_choices',
+  {
+    roundId: uuid().notNull(),
+    sideGameId: uuid().notNull(),
+    hole: integer().notNull(),
+    wolfPlayerId: uuid().notNull(),
+    partnerId: uuid(),
+    lone: boolean().notNull(),
+    stamp: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.roundId, table.sideGameId, table.hole] }),
+    foreignKey({
+      name: 'wolf_choices_game',
+      columns: [table.roundId, table.sideGameId],
+      foreignColumns: [sideGames.roundId, sideGames.id],
+    }).onDelete('cascade'),
+  ],
+);
+
+/** Every write that a round has taken. It makes a repeat harmless, and gives each cell its history. */
+export const roundWrites = pgTable(
+  'round_writes',
+  {
+    roundId: ofRound(),
+    id: uuid().notNull(),
+    authorId: account(),
+    outcome: text().$type<Outcome>().notNull().default('applied'),
+    /** Null for a wolf choice, or a change of setup or host. */
+    score: jsonb().$type<ScoreWrite>(),
+    receivedAt: createdAt(),
+  },
+  (table) => [primaryKey({ columns: [table.roundId, table.id] }), index().on(table.authorId)],
+);
