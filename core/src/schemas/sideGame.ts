@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { GAME_TYPES } from '../games/registry';
 import { MAX_PLAYERS, MAX_STAKE } from '../limits';
 import { id, wholeNumber } from './common';
 
-export const gameType = z.enum(['skins', 'nassau', 'match', 'best_ball', 'wolf']);
+export const gameType = z.enum(GAME_TYPES);
 export type GameType = z.infer<typeof gameType>;
 
 const playerIds = z.array(id).max(MAX_PLAYERS);
