@@ -7,6 +7,7 @@ import { packageFile } from '../packageFiles';
 import type { Config } from '../config';
 import { handleError } from './errorHandler';
 import { notFound } from './errors';
+import { limitRates } from './rateLimits';
 
 /** A Fastify instance with everything that is not a subject's own: guards, errors, the API document, the web app. */
 export async function createHttpServer(config: Config): Promise<FastifyInstance> {
@@ -15,6 +16,7 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   requireSessions(app);
+  await limitRates(app);
   await app.register(swagger, { openapi: {}, transform: jsonSchemaTransform });
   await app.register(fastifyStatic, { root: packageFile('dist/web'), serve: false, preCompressed: true });
 
