@@ -1,3 +1,4 @@
+import type { FriendshipStatus } from '@golf/core/schemas/friend';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
@@ -14,7 +15,7 @@ export const friendships = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     requesterId: account(),
     addresseeId: account(),
-    status: text().$type<'pending' | 'accepted' | 'declined'>().notNull().default('pending'),
+    status: text().$type<FriendshipStatus>().notNull().default('pending'),
     createdAt: createdAt(),
   },
   (table) => [
