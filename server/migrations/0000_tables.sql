@@ -47,7 +47,8 @@ CREATE TABLE "tee_sets" (
 	"stroke_index" integer[],
 	"yardages" integer[],
 	"source" text NOT NULL,
-	"owner_id" uuid
+	"owner_id" uuid,
+	"replaces_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (

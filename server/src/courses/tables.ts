@@ -39,6 +39,8 @@ export const teeSets = pgTable(
     yardages: integer().array(),
     source: text().notNull(),
     ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** The tee that this one corrects. Its owner is no longer offered that one. */
+    replacesId: uuid(),
   },
   (table) => [index().on(table.courseId), index().on(table.ownerId)],
 );
