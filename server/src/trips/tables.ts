@@ -1,6 +1,9 @@
-import { date, doublePrecision, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { HolesPlayed } from '@golf/core/schemas/round';
+import type { CupTeam } from '@golf/core/schemas/trip';
+import type { ItemType, SheetGame } from '@golf/core/schemas/tripItinerary';
+import { date, doublePrecision, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
-import { createdAt, visibility } from '../database/columns';
+import { createdAt, instant, visibility } from '../database/columns';
 
 export const trips = pgTable(
   'trips',
@@ -17,26 +20,95 @@ export const trips = pgTable(
     lng: doublePrecision().notNull(),
     timeZone: text().notNull(),
     visibility: visibility(),
+    joinToken: text().unique('trips_join_token'),
+    /** Null with no cup. */
+    cupTeamNames: jsonb().$type<[string, string]>(),
+    uncountedDays: jsonb().$type<string[]>().notNull().default([]),
     createdAt: createdAt(),
   },
   (table) => [index().on(table.organiserId)],
 );
 
+const ofTrip = () =>
+  uuid()
+    .notNull()
+    .references(() => trips.id, { onDelete: 'cascade' });
+
 export const tripMembers = pgTable(
   'trip_members',
   {
     id: uuid().primaryKey(),
-    tripId: uuid()
-      .notNull()
-      .references(() => trips.id, { onDelete: 'cascade' }),
+    tripId: ofTrip(),
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     guestName: text(),
     role: text().$type<'organiser' | 'member'>().notNull().default('member'),
-    /** Only a `joined` member takes part in the trip. */
-    status: text().$type<'invited' | 'joined'>().notNull(),
+    /** Only a `joined` member takes part in the trip. The row of one who has gone stays, to keep their results. */
+    status: text().$type<'invited' | 'joined' | 'left' | 'removed'>().notNull(),
     handicapIndex: doublePrecision(),
-    foursome: integer(),
+    team: integer().$type<CupTeam>(),
+    adjustment: integer().notNull().default(0),
+    adjustmentReason: text().notNull().default(''),
+    /** Keeps a pasted roster in its order. */
+    arrival: integer().generatedByDefaultAsIdentity(),
     createdAt: createdAt(),
   },
   (table) => [unique('trip_members_once').on(table.userId, table.tripId), index().on(table.tripId)],
+);
+
+export const teeSheets = pgTable(
+  'tee_sheets',
+  {
+    id: uuid().primaryKey(),
+    tripId: ofTrip(),
+    day: date().notNull(),
+    courseId: uuid().notNull(),
+    courseName: text().notNull(),
+    teeSetId: uuid().notNull(),
+    memberTees: jsonb().$type<Record<string, string>>().notNull(),
+    holes: text().$type<HolesPlayed>().notNull(),
+    firstTime: text().notNull(),
+    intervalMinutes: integer().notNull(),
+    games: jsonb().$type<SheetGame[]>().notNull(),
+  },
+  (table) => [index().on(table.tripId)],
+);
+
+/** An item keeps its local day and time, so it stays at 08:10 when the trip's zone is corrected. */
+export const itineraryItems = pgTable(
+  'itinerary_items',
+  {
+    id: uuid().primaryKey(),
+    tripId: ofTrip(),
+    day: date().notNull(),
+    time: text().notNull(),
+    /** Where the organiser moved it within its day. Null leaves it in time order. */
+    position: integer(),
+    type: text().$type<ItemType>().notNull(),
+    title: text().notNull(),
+    placeName: text(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    notes: text(),
+    teeSheetId: uuid().references(() => teeSheets.id, { onDelete: 'cascade' }),
+    /** The round whose seats are this tee time's group. It may have been deleted or unlinked since. */
+    roundId: uuid(),
+    arrival: integer().generatedByDefaultAsIdentity(),
+  },
+  (table) => [index().on(table.tripId), index().on(table.teeSheetId)],
+);
+
+export const tripPosts = pgTable(
+  'trip_posts',
+  {
+    id: uuid().primaryKey(),
+    tripId: ofTrip(),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    text: text().notNull(),
+    createdAt: createdAt(),
+    /** A deleted post loses its text and keeps its id, so that a late repeat cannot bring it back. */
+    deletedAt: instant(),
+  },
+  (table) => [index().on(table.tripId, table.createdAt, table.id), index().on(table.authorId)],
 );
