@@ -73,10 +73,22 @@ CREATE TABLE "media" (
 	"hole" integer,
 	"kind" text NOT NULL,
 	"storage_key" text NOT NULL,
+	"thumbnail_key" text,
+	"content_type" text NOT NULL,
+	"bytes" integer NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"duration_sec" double precision,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+	"camera_time" text NOT NULL,
+	"signing_secret" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "media_one_album" CHECK (("media"."round_id" is null) <> ("media"."trip_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"key" text PRIMARY KEY NOT NULL,
+	"media_id" uuid,
+	"busy_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "connections" (
@@ -276,6 +288,7 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" 
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_round_id_rounds_id_fk" FOREIGN KEY ("round_id") REFERENCES "public"."rounds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_server_id_servers_id_fk" FOREIGN KEY ("server_id") REFERENCES "public"."servers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hole_scores" ADD CONSTRAINT "hole_scores_seat" FOREIGN KEY ("round_id","round_player_id") REFERENCES "public"."round_players"("round_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -310,6 +323,7 @@ CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("add
 CREATE INDEX "media_round_id_index" ON "media" USING btree ("round_id");--> statement-breakpoint
 CREATE INDEX "media_trip_id_index" ON "media" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_files_media_id_index" ON "media_files" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "round_players_trip_member_id_index" ON "round_players" USING btree ("trip_member_id");--> statement-breakpoint
 CREATE INDEX "round_writes_author_id_index" ON "round_writes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "rounds_host_id_index" ON "rounds" USING btree ("host_id");--> statement-breakpoint
