@@ -195,6 +195,8 @@ CREATE TABLE "wolf_choices" (
 CREATE TABLE "handicap_records" (
 	"user_id" uuid NOT NULL,
 	"round_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"position" integer NOT NULL,
 	"differential" double precision NOT NULL,
 	"index_after" double precision,
 	"computed_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -329,6 +331,7 @@ CREATE INDEX "round_writes_author_id_index" ON "round_writes" USING btree ("auth
 CREATE INDEX "rounds_host_id_index" ON "rounds" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "rounds_trip_id_index" ON "rounds" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "rounds_course_id_index" ON "rounds" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "handicap_records_user_id_date_position_index" ON "handicap_records" USING btree ("user_id","date","position");--> statement-breakpoint
 CREATE INDEX "handicap_records_round_id_index" ON "handicap_records" USING btree ("round_id");--> statement-breakpoint
 CREATE INDEX "itinerary_items_trip_id_index" ON "itinerary_items" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "itinerary_items_tee_sheet_id_index" ON "itinerary_items" USING btree ("tee_sheet_id");--> statement-breakpoint

@@ -2,15 +2,13 @@
 import type { Page } from '@golf/core/schemas/common';
 import type { Friend, Person, Relation } from '@golf/core/schemas/friend';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { z } from 'zod';
 import { blockedIdsOf } from '../access/conditions';
 import { users } from '../accounts/tables';
 import type { Db } from '../database/database';
 import { notFound } from '../http/errors';
-import { PAGE_LIMIT, pageOf, readCursor } from '../http/paging';
+import { PAGE_LIMIT } from '../http/paging';
+import { offsetPage, readOffset } from './offsetPaging';
 import { blocks, friendships } from './tables';
-
-const offsetKey = z.tuple([z.coerce.number().int().min(0).max(1_000_000)]);
 
 export function friendshipBetween(one: string, other: string | SQLWrapper): SQL {
   return or(
@@ -33,7 +31,7 @@ async function selectPeople(
   order: SQL[],
   cursor?: string,
 ): Promise<Page<Friend>> {
-  const [offset] = readCursor(cursor, offsetKey) ?? [0];
+  const offset = readOffset(cursor);
   const rows = await db
     .select({
       id: users.id,
@@ -53,7 +51,7 @@ async function selectPeople(
     .orderBy(...order, sql`lower(${users.displayName})`, users.id)
     .limit(PAGE_LIMIT)
     .offset(offset);
-  return pageOf(rows, () => [offset + PAGE_LIMIT - 1]);
+  return offsetPage(rows, offset);
 }
 
 const notBlocked = (viewerId: string): SQL => sql`${users.id} not in ${blockedIdsOf(viewerId)}`;
