@@ -60,9 +60,17 @@ export async function endSession(): Promise<void> {
   await writeSession(null);
 }
 
+const signOutListeners = new Set<() => void>();
+
+/** Hears of a sign-out that the user chose, as against a session that ran out. */
+export function onSignOut(listener: () => void): void {
+  signOutListeners.add(listener);
+}
+
 /** Ends the session here at once, and on the server if it can be reached. */
 export async function signOut(): Promise<void> {
   const { token } = useSession.getState();
   await endSession();
+  signOutListeners.forEach((listener) => listener());
   axios.delete(`${serverUrl}/auth/session`, { headers: { Authorization: `Bearer ${token}` } }).catch(() => undefined);
 }

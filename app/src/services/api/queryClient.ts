@@ -1,8 +1,7 @@
-import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import { createBoundedStorage } from '@/services/storage/boundedStorage';
 import { useSession } from '@/stores/session';
-import { ApiError } from './ApiError';
+import { ApiError, hasStatus } from './ApiError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -11,10 +10,15 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const PREFIX = 'query';
-const DAY_MS = 24 * 60 * 60 * 1000;
+interface StoredQuery {
+  queryKey: QueryKey;
+  data: unknown;
+  updatedAt: number;
+}
+
+const PREFIX = 'query:';
 /** Change this when a stored reply's shape changes. */
-const STORED_SHAPE = '1';
+const STORED_SHAPE = 1;
 const STORED_PAGES = 2;
 
 function worthRetrying(failures: number, error: Error): boolean {
@@ -29,30 +33,39 @@ export const queryClient = new QueryClient({
   },
 });
 
-const storage = createBoundedStorage(`${PREFIX}:`);
+const storage = createBoundedStorage(PREFIX);
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function serialize({ state, ...query }: PersistedQuery): string {
+function serialise({ queryKey, state }: Query): string {
   const data = isPaged(state.data)
     ? { pages: state.data.pages.slice(0, STORED_PAGES), pageParams: state.data.pageParams.slice(0, STORED_PAGES) }
     : state.data;
-  return JSON.stringify({ ...query, state: { data, dataUpdatedAt: state.dataUpdatedAt } });
+  return JSON.stringify({ queryKey, data, updatedAt: state.dataUpdatedAt } satisfies StoredQuery);
 }
 
-function persisterFor(userId: string): ReturnType<typeof experimental_createQueryPersister<string>> {
-  const prefix = `${PREFIX}:${userId}`;
-  return experimental_createQueryPersister({ storage, prefix, serialize, buster: STORED_SHAPE, maxAge: 90 * DAY_MS });
+const prefixOf = (userId: string): string => `${PREFIX}${STORED_SHAPE}:${userId}:`;
+
+/** Whatever is lost or cannot be stored here is fetched again. */
+const ignore = (): void => undefined;
+
+async function load(userId: string): Promise<void> {
+  for (const [key, value] of await storage.entries()) {
+    if (!key.startsWith(prefixOf(userId))) {
+      await storage.removeItem(key);
+      continue;
+    }
+    const { queryKey, data, updatedAt }: StoredQuery = JSON.parse(value);
+    queryClient.setQueryData(queryKey, data, { updatedAt });
+  }
 }
 
 /** Loads the signed-in user's stored queries, then keeps them stored until the account changes. Call it once. */
 export async function restoreQueries(): Promise<void> {
   const { user } = useSession.getState();
-  // Whatever is lost or cannot be stored here is fetched again.
-  const ignore = (): void => undefined;
-  if (user) await persisterFor(user.id).restoreQueries(queryClient).catch(ignore);
+  if (user) await load(user.id).catch(storage.clear).catch(ignore);
   // Events were missed while the app was closed, however briefly.
   void queryClient.invalidateQueries();
   const restored = new WeakSet(queryClient.getQueryCache().getAll());
@@ -60,9 +73,11 @@ export async function restoreQueries(): Promise<void> {
   queryClient.getQueryCache().subscribe((event) => {
     const owner = useSession.getState().user;
     if (!owner || !(event.query.meta?.offline || restored.has(event.query))) return;
-    const persister = persisterFor(owner.id);
-    if (event.type === 'updated' && event.action.type === 'success') persister.persistQuery(event.query).catch(ignore);
-    if (event.type === 'removed') storage.removeItem(`${PREFIX}:${owner.id}-${event.query.queryHash}`).catch(ignore);
+    const key = prefixOf(owner.id) + event.query.queryHash;
+    const action = event.type === 'updated' ? event.action : null;
+    const gone = event.type === 'removed' || (action?.type === 'error' && hasStatus(action.error, 404));
+    if (gone) storage.removeItem(key).catch(ignore);
+    else if (action?.type === 'success') storage.setItem(key, serialise(event.query)).catch(ignore);
   });
 
   useSession.subscribe((session, before) => {

@@ -5,7 +5,6 @@ export const MAX_TOTAL_CHARACTERS = 1_500_000;
 export const MAX_ENTRY_CHARACTERS = 500_000;
 
 export interface BoundedStorage {
-  getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   entries(): Promise<[string, string][]>;
@@ -26,7 +25,6 @@ export function createBoundedStorage(prefix: string): BoundedStorage {
   }
 
   return {
-    getItem: (key) => AsyncStorage.getItem(key),
     removeItem,
 
     async setItem(key, value) {

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import PagedList, { type PagedListProps } from './PagedList';
+import PillButton, { type PillButtonProps } from './PillButton';
+import ScreenLayout, { type ScreenLayoutProps } from './ScreenLayout';
+
+interface ListLayoutProps<Item> extends Omit<ScreenLayoutProps, 'children'>, PagedListProps<Item> {
+  /** The pill-shaped add button above the list. */
+  add?: PillButtonProps;
+}
+
+/** A screen that is a list. */
+export default function ListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
+  const { query, renderItem, empty, keyOf, header, after, add, ...screen } = props;
+  const top = (add || header) && (
+    <>
+      {add && <PillButton icon="plus" style={styles.add} {...add} />}
+      {header}
+    </>
+  );
+  return (
+    <ScreenLayout {...screen}>
+      <PagedList query={query} renderItem={renderItem} empty={empty} keyOf={keyOf} header={top} after={after} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ add: { alignSelf: 'flex-start' } });

@@ -1,0 +1,34 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { create } from 'zustand';
+
+export interface NextStep {
+  label: string;
+  onPress: () => void;
+}
+
+const useOffer = create<{ step: NextStep | null }>(() => ({ step: null }));
+
+/** Puts a step of the calling screen's own on the centre button, for as long as that screen is in front. */
+export function useOfferNextStep(step: NextStep | null): void {
+  const label = step?.label;
+  const latest = useRef(step);
+  useEffect(() => {
+    latest.current = step;
+  });
+  useFocusEffect(
+    useCallback(() => {
+      if (!label) return;
+      const offer = { label, onPress: () => latest.current?.onPress() };
+      useOffer.setState({ step: offer });
+      return () => useOffer.setState((state) => (state.step === offer ? { step: null } : state));
+    }, [label]),
+  );
+}
+
+/** What the centre button does now. */
+export function useNextStep(): NextStep {
+  const navigation = useNavigation();
+  const offered = useOffer((offer) => offer.step);
+  return offered ?? { label: 'Start round', onPress: () => navigation.navigate('NewRound') };
+}

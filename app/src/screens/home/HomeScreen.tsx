@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import ListLayout from '@/components/common/ListLayout';
+import RoundCard from '@/components/common/RoundCard';
+import { useRoundList } from '@/hooks/useRoundList';
+import type { ScreenProps } from '@/navigation/types';
+
+export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  return (
+    <ListLayout
+      title="Home"
+      query={useRoundList()}
+      add={{ label: 'New round', onPress: () => navigation.navigate('NewRound') }}
+      renderItem={(round) => <RoundCard round={round} />}
+      empty={{ title: 'No rounds yet — start your first' }}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import ListLayout from '@/components/common/ListLayout';
+import RoundCard from '@/components/common/RoundCard';
+import { useRoundList } from '@/hooks/useRoundList';
+import type { ScreenProps } from '@/navigation/types';
+
+export default function RoundListScreen({ navigation }: ScreenProps<'RoundList'>): ReactElement {
+  return (
+    <ListLayout
+      title="Rounds"
+      tab="Home"
+      query={useRoundList()}
+      add={{ label: 'New round', onPress: () => navigation.navigate('NewRound') }}
+      renderItem={(round) => <RoundCard round={round} />}
+      empty={{ title: 'No rounds yet — start your first' }}
+    />
+  );
+}
