@@ -25,7 +25,7 @@ export async function openS3Store(config: Config): Promise<MediaStore> {
       httpsAgent: { maxSockets: 1000 },
     },
   });
-  const object = (key: string): { Bucket?: string; Key: string } => ({ Bucket: config.S3_BUCKET, Key: PREFIX + key });
+  const object = (key: string): { Bucket: string; Key: string } => ({ Bucket: config.S3_BUCKET!, Key: PREFIX + key });
 
   return {
     async *list() {
