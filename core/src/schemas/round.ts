@@ -30,7 +30,7 @@ export type RoundPlayer = z.infer<typeof roundPlayer>;
 export const round = z.object({
   id,
   version: z.int().describe('Grows with every change to the round'),
-  hostId: id.nullable(),
+  hostId: id,
   formerHostIds: z.array(id),
   courseId: id,
   courseName: z.string(),

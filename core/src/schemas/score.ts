@@ -30,9 +30,9 @@ export const scoreWrite = z
     putts: wholeNumber(0, MAX_STROKES).nullish(),
     updatedAt: instant,
   })
-  .refine((write) => [write.strokes, write.pickedUp, write.putts].some((value) => value !== undefined), {
+  .refine((write) => write.strokes !== undefined || write.pickedUp || write.putts !== undefined, {
     path: ['strokes'],
-    error: 'A write needs strokes, pickedUp or putts',
+    error: 'A write needs strokes, a pick-up or putts',
   })
   .refine((write) => !(write.pickedUp && write.strokes), { path: ['strokes'], error: 'A pick-up has no strokes' });
 export type ScoreWrite = z.infer<typeof scoreWrite>;

@@ -53,10 +53,10 @@ export function roundVisibleTo(viewerId: Id): SQL<boolean> {
     or ${rounds.status} <> 'draft' and ${visibilityAllows(rounds.visibility, rounds.hostId, viewerId)})`;
 }
 
-/** The seat's own setting lets the viewer in. A guest has none. */
+/** The seat's own setting lets the viewer in. A guest's is public, unless an account left the seat behind. */
 export function seatAllows(viewerId: Id): SQL<boolean> {
-  return sql`(${roundPlayers.userId} is null
-    or ${visibilityAllows(roundPlayers.visibility, roundPlayers.userId, viewerId)})`;
+  return sql`coalesce(${visibilityAllows(roundPlayers.visibility, roundPlayers.userId, viewerId)},
+    ${roundPlayers.userId} is null and ${roundPlayers.visibility} = 'public')`;
 }
 
 /** The seat is the viewer's own, or both its setting and its round's let them in. The friends leaderboard's test. */
@@ -76,20 +76,25 @@ export function tripVisibleTo(viewerId: Id): SQL<boolean> {
     or ${visibilityAllows(trips.visibility, trips.organiserId, viewerId)})`;
 }
 
-/** The owner is the viewer, a friend, or someone on one of their trips. */
-function ownedByCompanion(ownerId: SQLWrapper, viewerId: Id): SQL {
+/** The account is the viewer's own, a friend's, or that of someone on one of their trips. */
+function isCompanion(ownerId: SQLWrapper, viewerId: Id): SQL {
   return sql`(${ownerId} = ${viewerId} or ${ownerId} in ${friendIdsOf(viewerId)}
     or ${ownerId} in (select c.user_id from trip_members c where c.status = 'joined' and c.trip_id in ${tripIdsOf(viewerId)}))`;
 }
 
+/** The host may put that account in a round. */
+export function maySeat(userId: SQLWrapper, hostId: Id): SQL<boolean> {
+  return sql`coalesce(${isCompanion(userId, hostId)}, false)`;
+}
+
 /** The course is in the catalogue, a companion added it, or the viewer has played it. */
 export function courseVisibleTo(viewerId: Id): SQL<boolean> {
-  return sql`(${courses.source} <> ${GOLFER_SOURCE} or ${ownedByCompanion(courses.ownerId, viewerId)}
+  return sql`(${courses.source} <> ${GOLFER_SOURCE} or ${isCompanion(courses.ownerId, viewerId)}
     or ${courses.id} in (select played.course_id from rounds played where played.id in ${roundIdsOf(viewerId)}))`;
 }
 
 /** The tee is in the catalogue, a companion added it, or the viewer has played from it. */
 export function teeVisibleTo(viewerId: Id): SQL<boolean> {
-  return sql`(${teeSets.source} <> ${GOLFER_SOURCE} or ${ownedByCompanion(teeSets.ownerId, viewerId)}
+  return sql`(${teeSets.source} <> ${GOLFER_SOURCE} or ${isCompanion(teeSets.ownerId, viewerId)}
     or ${teeSets.id} in (select p.tee_set_id from round_players p where p.user_id = ${viewerId}))`;
 }

@@ -1,0 +1,92 @@
+import { FORMER_PLAYER } from '@golf/core/limits';
+import type { Round } from '@golf/core/schemas/round';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { roundIdsOf } from '../access/conditions';
+import type { Db } from '../database/database';
+import { conflict } from '../http/errors';
+import { holdHandicaps, recomputeHandicaps } from '../statistics/handicaps';
+import { requireHost } from './editing';
+import { setHost } from './hosts';
+import { accountsIn } from './lock';
+import { holeScores, roundPlayers, rounds, roundWrites } from './tables';
+
+/** Turns the user's seats into a guest's, and ends their right to keep score as an earlier host. */
+async function unseat(tx: Db, userId: string, roundIds: string[], guestName: string | null): Promise<void> {
+  await tx
+    .update(roundPlayers)
+    .set({ userId: null, guestName, claimToken: null })
+    .where(and(inArray(roundPlayers.roundId, roundIds), eq(roundPlayers.userId, userId)));
+  await tx
+    .update(rounds)
+    .set({ formerHostIds: sql`array_remove(${rounds.formerHostIds}, ${userId})` })
+    .where(inArray(rounds.id, roundIds));
+}
+
+export async function leaveRound(tx: Db, round: Round, userId: string): Promise<void> {
+  if (round.hostId === userId) {
+    const heir = accountsIn(round).find((other) => other !== userId);
+    if (!heir) throw conflict('last_account', 'Nobody else in this round has an account. Discard it instead.');
+    await setHost(tx, round, heir);
+  }
+  await unseat(tx, userId, [round.id], round.players.find((player) => player.userId === userId)?.name ?? null);
+  if (round.status === 'locked') await recomputeHandicaps(tx, [userId]);
+}
+
+export async function discardRound(tx: Db, round: Round, userId: string): Promise<void> {
+  requireHost(round, userId);
+  if (round.status === 'locked' && accountsIn(round).some((other) => other !== userId)) {
+    throw conflict('round_locked', 'A locked round stays while others are in it. You can leave it instead.');
+  }
+  await holdHandicaps(tx, [userId]);
+  await tx.delete(rounds).where(eq(rounds.id, round.id));
+  if (round.status === 'locked') await recomputeHandicaps(tx, [userId]);
+}
+
+/**
+ * Takes a deleted account out of every round, and gives the ids of those that go on without it.
+ * A round that it hosted passes to another player, else to a member of its trip, else is deleted.
+ */
+export async function removeFromRounds(tx: Db, userId: string): Promise<string[]> {
+  const wroteIn = tx
+    .selectDistinct({ id: roundWrites.roundId })
+    .from(roundWrites)
+    .where(eq(roundWrites.authorId, userId));
+  const held = await tx
+    .update(rounds)
+    .set({ version: sql`${rounds.version} + 1` })
+    .where(
+      or(
+        sql`${rounds.id} in ${roundIdsOf(userId)}`,
+        sql`${userId} = any(${rounds.formerHostIds})`,
+        inArray(rounds.id, wroteIn),
+      ),
+    )
+    .returning({ id: rounds.id });
+
+  const heir = sql`coalesce(
+    (select p.user_id from round_players p where p.round_id = ${rounds.id} and p.user_id <> ${userId} order by p.seat limit 1),
+    (select m.user_id from trip_members m where m.trip_id = ${rounds.tripId} and m.status = 'joined' and m.user_id <> ${userId}
+      order by m.role = 'organiser' desc, m.created_at limit 1))`;
+  const deleted = await tx
+    .delete(rounds)
+    .where(and(eq(rounds.hostId, userId), sql`${heir} is null`))
+    .returning({ id: rounds.id });
+  await tx
+    .update(rounds)
+    .set({
+      hostId: heir,
+      formerHostIds: sql`array_remove(${rounds.formerHostIds}, ${heir})`,
+      visibility: sql`coalesce((select own.visibility from round_players own where own.round_id = ${rounds.id} and own.user_id = ${heir}), 'private')`,
+      note: '',
+    })
+    .where(eq(rounds.hostId, userId));
+
+  const gone = new Set(deleted.map(({ id }) => id));
+  const roundIds = held.map(({ id }) => id).filter((id) => !gone.has(id));
+  await unseat(tx, userId, roundIds, FORMER_PLAYER);
+  await tx
+    .update(holeScores)
+    .set({ updatedBy: null })
+    .where(and(inArray(holeScores.roundId, roundIds), eq(holeScores.updatedBy, userId)));
+  return roundIds;
+}

@@ -1,0 +1,66 @@
+import { FORMER_PLAYER } from '@golf/core/limits';
+import type { Occupant } from '@golf/core/rounds/arrangement';
+import type { Visibility } from '@golf/core/schemas/common';
+import type { PlayerInput } from '@golf/core/schemas/roundInput';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { asColumn } from '../access/checks';
+import { maySeat } from '../access/conditions';
+import { users } from '../accounts/tables';
+import type { Db } from '../database/database';
+import { tripMembers } from '../trips/tables';
+
+export interface NewOccupant extends Occupant {
+  visibility: Visibility;
+}
+
+/**
+ * Looks up who the host is seating. An account that the host may not add sits as a guest,
+ * so that a round played offline is never refused over one seat.
+ */
+export async function findOccupants(
+  db: Db,
+  hostId: string,
+  tripId: string | null,
+  players: PlayerInput[],
+): Promise<(player: PlayerInput) => NewOccupant> {
+  const members = tripId
+    ? await db
+        .select()
+        .from(tripMembers)
+        .where(and(eq(tripMembers.tripId, tripId), eq(tripMembers.status, 'joined')))
+    : [];
+  const memberFor = ({ tripMemberId, userId }: PlayerInput): (typeof members)[number] | undefined =>
+    members.find((member) => (tripMemberId ? member.id === tripMemberId : userId && member.userId === userId));
+  const userIdFor = (player: PlayerInput): string | null => (memberFor(player) ?? player).userId ?? null;
+
+  const accounts = await db
+    .select({
+      id: users.id,
+      name: users.displayName,
+      handicapIndex: sql<number | null>`coalesce(${users.computedIndex}, ${users.startingIndex})`,
+      visibility: users.defaultVisibility,
+      allowed: asColumn(maySeat(users.id, hostId)),
+    })
+    .from(users)
+    .where(
+      inArray(
+        users.id,
+        players.flatMap((player) => userIdFor(player) ?? []),
+      ),
+    );
+
+  return (player) => {
+    const member = memberFor(player);
+    const tripMemberId = member?.id ?? null;
+    const account = accounts.find(({ id }) => id === userIdFor(player));
+    if (account?.allowed) {
+      const { id: userId, name, visibility } = account;
+      const handicapIndex = member?.handicapIndex ?? account.handicapIndex;
+      return { userId, guestName: null, name, tripMemberId, handicapIndex, visibility };
+    }
+    const deleted = userIdFor(player) !== null && !account;
+    const name = deleted ? FORMER_PLAYER : (member?.guestName ?? player.guestName ?? `Guest ${player.seat}`);
+    const handicapIndex = member?.handicapIndex ?? null;
+    return { userId: null, guestName: name, name, tripMemberId, handicapIndex, visibility: 'public' };
+  };
+}
