@@ -1,5 +1,5 @@
 import type { SideGame } from '../schemas/sideGame';
-import type { CardSetup, GameRules } from './types';
+import type { GameRules } from './types';
 
 /** Two players meet one against one. More pair off in order: the first two, the next two, and so on. */
 export function pairOff(playerIds: string[]): string[][] {
@@ -12,7 +12,7 @@ export function pairOff(playerIds: string[]): string[][] {
 /** A game's sides as round-player ids. With nobody named, it is among all the players in seat order. */
 export function lineUpOf(
   { config }: SideGame,
-  card: Pick<CardSetup, 'players'>,
+  card: { players: { id: string }[] },
   lineUp: GameRules['lineUp'],
 ): string[][] {
   const teams = config.teams?.length ? config.teams : undefined;

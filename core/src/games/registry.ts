@@ -20,7 +20,7 @@ export function rulesOf(type: GameType): GameRules {
 }
 
 /** A game's sides as round-player ids: its teams, or one player a side. */
-export function gameSides(game: SideGame, card: Pick<CardSetup, 'players'>): string[][] {
+export function gameSides(game: SideGame, card: { players: { id: string }[] }): string[][] {
   return lineUpOf(game, card, rulesOf(game.type).lineUp);
 }
 

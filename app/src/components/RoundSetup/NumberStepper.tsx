@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Field from '@/components/common/Field';
+import IconAction from '@/components/common/IconAction';
+import TextField from '@/components/common/TextField';
+import { shared } from '@/styles/shared';
+
+interface NumberStepperProps {
+  label: string;
+  /** NaN while what is typed is not a whole number, which the schemas then refuse. */
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+}
+
+/** A whole number, typed or stepped. */
+export default function NumberStepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+}: NumberStepperProps): ReactElement {
+  const [typed, setTyped] = useState('');
+  const valid = value >= min && value <= max;
+  const stepBy = (change: number): void => onChange(Math.min(max, Math.max(min, (value || 0) + change)));
+
+  function type(text: string): void {
+    setTyped(text);
+    onChange(/^\s*\d+\s*$/.test(text) ? Number(text) : NaN);
+  }
+
+  return (
+    <Field
+      label={label}
+      error={valid ? undefined : `Must be a whole number from ${min} to ${max}`}
+      style={styles.field}
+    >
+      <View style={[shared.row, styles.controls]}>
+        <IconAction icon="minus" label={`${label}: less`} disabled={value <= min} onPress={() => stepBy(-step)} />
+        <TextField
+          label={label}
+          hideLabel
+          inputMode="numeric"
+          selectTextOnFocus
+          maxLength={6}
+          value={Number.isNaN(value) ? typed : String(value)}
+          onChangeText={type}
+          style={styles.input}
+        />
+        <IconAction icon="plus" label={`${label}: more`} disabled={value >= max} onPress={() => stepBy(step)} />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ field: { width: 152 }, controls: { gap: 0 }, input: { width: 64 } });
