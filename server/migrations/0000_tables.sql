@@ -18,6 +18,20 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_subject_unique" UNIQUE("subject")
 );
 --> statement-breakpoint
+CREATE TABLE "activities" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"distance_m" double precision,
+	"path" jsonb,
+	"shots" integer,
+	"hits" integer,
+	"discipline" text,
+	"visibility" text DEFAULT 'private' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "courses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -278,6 +292,7 @@ CREATE TABLE "trips" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_courses" ADD CONSTRAINT "favourite_courses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourite_courses" ADD CONSTRAINT "favourite_courses_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -315,6 +330,7 @@ ALTER TABLE "trip_posts" ADD CONSTRAINT "trip_posts_trip_id_trips_id_fk" FOREIGN
 ALTER TABLE "trip_posts" ADD CONSTRAINT "trip_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "activities_user_id_started_at_id_index" ON "activities" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "courses_owner_id_index" ON "courses" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "tee_sets_course_id_index" ON "tee_sets" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "tee_sets_owner_id_index" ON "tee_sets" USING btree ("owner_id");--> statement-breakpoint
