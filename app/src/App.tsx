@@ -1,12 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import AppProviders from '@/components/common/AppProviders';
+import CrashScreen from '@/components/common/CrashScreen';
 import PhoneFrame from '@/components/common/PhoneFrame';
 import Toasts from '@/components/common/Toasts';
 import AppNavigator from '@/navigation/AppNavigator';
 import { lazyScreen } from '@/navigation/lazyScreen';
 import SignInScreen from '@/screens/account/SignInScreen';
-import { startApp } from '@/startApp';
+import { reportCrash } from '@/services/crash/crashReports';
+import { startApp, startAtHome } from '@/startApp';
 import { useSession } from '@/stores/session';
 
 const WelcomeScreen = lazyScreen('Welcome');
@@ -26,7 +29,9 @@ export default function App(): ReactElement | null {
     <AppProviders>
       <StatusBar style="auto" />
       <PhoneFrame>
-        <CurrentScreen />
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash} onReset={startAtHome}>
+          <CurrentScreen />
+        </ErrorBoundary>
         <Toasts />
       </PhoneFrame>
     </AppProviders>

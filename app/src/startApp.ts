@@ -1,12 +1,46 @@
-import { restoreQueries } from '@/services/api/queryClient';
-import { restoreSession } from '@/stores/session';
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { friendsQuery } from '@/hooks/useFriends';
+import { followAddress, forgetAddress } from '@/navigation/address';
+import { forgetPlace, loadPlace } from '@/navigation/lastPlace';
+import { loadLazyScreens } from '@/navigation/lazyScreen';
+import { queryClient, restoreQueries } from '@/services/api/queryClient';
+import { startCrashReports } from '@/services/crash/crashReports';
+import { watchForUpdates } from '@/services/updates/appUpdate';
+import { useAppUpdate } from '@/stores/appUpdate';
+import { onSignOut, restoreSession, useSession } from '@/stores/session';
 
-let starting: Promise<void> | undefined;
+/** Long enough for the first screen to be drawn and to ask for its data. */
+const SETTLE_MS = 300;
+
+export function startAtHome(): void {
+  forgetAddress();
+  forgetPlace();
+}
+
+/** Fetches what a golfer may need once the signal has gone. */
+function stockUp(): void {
+  if (useSession.getState().user) void queryClient.prefetchQuery(friendsQuery);
+}
+
+async function afterFirstScreen(): Promise<void> {
+  stockUp();
+  useSession.subscribe((session, before) => session.token !== before.token && stockUp());
+  await loadLazyScreens();
+  // Last, so that the service worker finds both scripts in the browser's cache.
+  await watchForUpdates((install) => useAppUpdate.setState({ install }));
+}
 
 async function start(): Promise<void> {
+  void startCrashReports();
   await restoreSession();
-  await restoreQueries();
+  await Promise.allSettled([restoreQueries(), followAddress().then((afresh) => (afresh ? loadPlace() : undefined))]);
+  onSignOut(startAtHome);
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  setTimeout(afterFirstScreen, SETTLE_MS);
 }
+
+let starting: Promise<void> | undefined;
 
 /** Reads what the first screen needs from the device, and starts the services. None of it waits for the network. */
 export function startApp(): Promise<void> {

@@ -8,8 +8,9 @@ import RoundListScreen from '@/screens/round/RoundListScreen';
 import ScorecardScreen from '@/screens/round/ScorecardScreen';
 import { shared } from '@/styles/shared';
 import { useAppTheme } from '@/theme';
+import { linkingOptions } from './address';
+import { placeToReopen, rememberPlace } from './lastPlace';
 import { lazyScreen } from './lazyScreen';
-import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { lazyPaths } from './routes';
 import Scene from './Scene';
@@ -35,7 +36,9 @@ function subjectOf({ params = {} }: { params?: object }): string {
 }
 
 const scene = ({ children }: { children: ReactElement }): ReactElement => <Scene>{children}</Scene>;
-const hillBar = ({ state }: BottomTabBarProps): ReactElement => <HillBar active={state.routeNames[state.index] as TabName} />;
+const hillBar = ({ state }: BottomTabBarProps): ReactElement => (
+  <HillBar active={state.routeNames[state.index] as TabName} />
+);
 const documentTitle = { formatter: () => 'Golf Scorecard Trips' };
 
 function Tabs(): ReactElement {
@@ -55,7 +58,15 @@ export default function AppNavigator(): ReactElement {
     [dark, colors],
   );
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} documentTitle={documentTitle}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linkingOptions}
+      initialState={placeToReopen()}
+      onReady={() => rememberPlace(navigationRef.getRootState())}
+      onStateChange={rememberPlace}
+      documentTitle={documentTitle}
+    >
       <Stack.Navigator screenLayout={scene} screenOptions={{ headerShown: false, cardStyle: shared.fill }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="RoundList" component={RoundListScreen} />

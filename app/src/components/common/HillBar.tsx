@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useNextStep } from '@/hooks/useNextStep';
 import type { TabName } from '@/navigation/types';
 import { shared } from '@/styles/shared';
 import { brand, useAppTheme } from '@/theme';
+import Hills from './Hills';
 import Mark from './Mark';
 
 interface HillBarProps {
@@ -17,11 +17,7 @@ interface HillBarProps {
 
 /** From the top of the centre button to the home bar. */
 export const HILL_BAR_HEIGHT = 88;
-const HILLS_HEIGHT = 80;
 const BUTTON_WIDTH = 100;
-
-const FAR_HILLS = 'M0 6C40 -2 90 -2 130 8S180 30 195 30S220 18 260 8S350 -2 390 6V80H0Z';
-const NEAR_HILLS = 'M0 20C40 8 95 5 135 17S180 46 195 46S215 29 255 17S350 8 390 20V80H0Z';
 
 /** Each tab's icon when it is lit, and when it is not. */
 const ICONS: Record<TabName, [string, string]> = {
@@ -60,13 +56,7 @@ export default function HillBar({ active }: HillBarProps): ReactElement | null {
 
   return (
     <View style={[styles.bar, { height: HILL_BAR_HEIGHT + bottom }]}>
-      <View style={[styles.hills, { bottom }]}>
-        <Svg width="100%" height={HILLS_HEIGHT} viewBox="0 0 390 80" preserveAspectRatio="none" aria-hidden>
-          <Path d={FAR_HILLS} fill={colors.hillFar} />
-          <Path d={NEAR_HILLS} fill={colors.hillNear} />
-        </Svg>
-      </View>
-      <View style={[styles.ground, { paddingBottom: bottom, backgroundColor: colors.hillNear }]} />
+      <Hills />
       <View role="tablist" style={[styles.tabs, { bottom }]}>
         {tab('Home')}
         {tab('Trips')}
@@ -78,9 +68,13 @@ export default function HillBar({ active }: HillBarProps): ReactElement | null {
         role="button"
         aria-label={step.label}
         onPress={step.onPress}
-        style={({ pressed }) => [styles.button, { boxShadow: `0 2px 8px ${colors.backdrop}` }, pressed && styles.buttonPressed]}
+        style={({ pressed }) => [
+          styles.button,
+          { boxShadow: `0 2px 8px ${colors.backdrop}` },
+          pressed && styles.buttonPressed,
+        ]}
       >
-        <Mark size={36} color={brand.deepGreen} />
+        <Mark size={40} color={brand.deepGreen} />
         <Text numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.caption}>
           {step.label}
         </Text>
@@ -91,9 +85,6 @@ export default function HillBar({ active }: HillBarProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  hills: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  // Runs a little way up behind the hills, so that no seam shows above the home bar.
-  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingTop: 2 },
   tabs: { position: 'absolute', left: 0, right: 0, height: 62, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
   tabLabel: { fontSize: 12, fontWeight: '500' },
@@ -103,12 +94,19 @@ const styles = StyleSheet.create({
     height: 78,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: 8,
+    paddingBottom: 10,
     borderRadius: '50%',
     borderWidth: 3,
     borderColor: brand.paleGreen,
     backgroundColor: brand.white,
   },
   buttonPressed: { backgroundColor: brand.paleGreen, transform: [{ scale: 0.96 }] },
-  caption: { maxWidth: 84, fontSize: 11.5, lineHeight: 13, fontWeight: '700', textAlign: 'center', color: brand.deepGreen },
+  caption: {
+    maxWidth: 84,
+    fontSize: 11.5,
+    lineHeight: 13,
+    fontWeight: '700',
+    textAlign: 'center',
+    color: brand.deepGreen,
+  },
 });
