@@ -1,5 +1,6 @@
 import type { Units } from '@golf/core/schemas/account';
 import type { ActivitySummary, ActivityType } from '@golf/core/schemas/activity';
+import type { Visibility } from '@golf/core/schemas/common';
 import { formatDuration } from '@/utils/dates';
 import { formatDistance } from '@/utils/units';
 
@@ -29,3 +30,9 @@ export function figuresOf({ shots, hits, distanceM, startedAt, endedAt }: Activi
     { label: 'Hit rate', value: `${Math.round((100 * (hits ?? 0)) / shots)}%` },
   ];
 }
+
+export const VISIBILITY_HINTS: Record<Visibility, string> = {
+  private: 'Only you can see it.',
+  friends: 'Your friends can see its figures. A path is never shared.',
+  public: 'Anyone signed in can see its figures. A path is never shared.',
+};
