@@ -105,6 +105,7 @@ export const trip = tripSummary.extend({
   uncountedDays: z.array(date),
   members: z.array(tripMember),
   items: z.array(itineraryItem).describe('In itinerary order'),
+  routingDown: z.boolean().describe('The routing service was slow or failed, so the drives are estimates'),
   teeSheets: z.array(teeSheet).describe('Earliest first'),
 });
 export type Trip = z.infer<typeof trip>;
@@ -126,3 +127,9 @@ export type JoinOffer = z.infer<typeof joinOffer>;
 
 export const joinRequest = z.object({ guestId: id.optional().describe("Claims this guest's place and scores") });
 export type JoinRequest = z.infer<typeof joinRequest>;
+
+export const timeZoneQuery = z.object({
+  q: text(0, 64).default(''),
+  lat: z.coerce.number().pipe(latitude).optional(),
+  lng: z.coerce.number().pipe(longitude).optional(),
+});

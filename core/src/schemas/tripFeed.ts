@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_POST_LENGTH } from '../trips/limits';
 import { id, instant, text } from './common';
+import { mediaItem } from './media';
 
 export const postInput = z.object({ id, text: text(1, MAX_POST_LENGTH) });
 export type PostInput = z.infer<typeof postInput>;
@@ -34,6 +35,7 @@ export const feedEntry = z.discriminatedUnion('kind', [
     authorName: z.string(),
     roundId: id.nullable(),
     courseName: z.string().nullable(),
+    media: z.array(mediaItem).describe('Oldest first'),
   }),
 ]);
 export type FeedEntry = z.infer<typeof feedEntry>;

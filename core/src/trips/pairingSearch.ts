@@ -1,5 +1,5 @@
 /**
- * Simulated annealing on the social golfer problem. A pair's second meeting costs 1, its third 2 more and so on,
+ * Simulated annealing on the social golfer problem. A pair's second meeting costs 1, its third 4 more and so on,
  * so repeats come out few and spread over many pairs.
  */
 import type { CupTeam } from '../schemas/trip';
@@ -18,7 +18,7 @@ interface Search {
 }
 
 /** The search is bounded by moves and not by time, so that a slow server proposes the same groups as a fast one. */
-const MOVES = 2_400_000;
+const MOVES = 1_500_000;
 const MOVES_A_SLICE = 5000;
 const LEAST_MOVES_A_COOLING = 50_000;
 const MOVES_A_SEAT = 600;
@@ -39,10 +39,13 @@ class Meetings {
     this.repeatsOf = new Int32Array(players);
   }
 
-  /** How often `player` has met those in `group`, leaving out the one in `seat`. */
-  with(player: number, group: number[], seat: number): number {
+  /** What it costs for `player` to sit in `seat`. `counted` is 1 where that meeting is in the figures already. */
+  cost(player: number, group: number[], seat: number, counted: 0 | 1): number {
     let total = 0;
-    for (let at = 0; at < group.length; at++) if (at !== seat) total += this.times[player * this.players + group[at]!]!;
+    for (let at = 0; at < group.length; at++) {
+      const earlier = at === seat ? 0 : this.times[player * this.players + group[at]!]! - counted;
+      total += earlier * earlier;
+    }
     return total;
   }
 
@@ -60,7 +63,7 @@ class Meetings {
     let cost = 0;
     for (let seat = 1; seat < group.length; seat++) {
       const seated = group.slice(0, seat + 1);
-      cost += this.with(group[seat]!, seated, seat);
+      cost += this.cost(group[seat]!, seated, seat, 0);
       this.count(seated, seat, 1);
     }
     return cost;
@@ -134,12 +137,11 @@ export function* improveSchedule(start: Schedule, search: Search): Generator<voi
     const there = other.table.group;
     const leaver = here[seat.at]!;
     const joiner = there[other.at]!;
-    const gained = meetings.with(joiner, here, seat.at) + meetings.with(leaver, there, other.at);
-    const lost = meetings.with(leaver, here, seat.at) + meetings.with(joiner, there, other.at);
+    const gained = meetings.cost(joiner, here, seat.at, 0) + meetings.cost(leaver, there, other.at, 0);
+    const lost = meetings.cost(leaver, here, seat.at, 1) + meetings.cost(joiner, there, other.at, 1);
     const shift = offsets[joiner]! - offsets[leaver]!;
     const imbalance = 2 * shift * (seat.table.offset - other.table.offset + shift);
-    // `lost` counts this round's own meetings, which cost nothing in themselves.
-    const change = gained - lost + (here.length + there.length - 2) + IMBALANCE_COST * imbalance;
+    const change = gained - lost + IMBALANCE_COST * imbalance;
     if (change > 0 && random() >= Math.exp(-change / temperature)) return;
 
     reseat(seat, joiner);

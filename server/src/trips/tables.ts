@@ -1,4 +1,6 @@
+import type { TeeSet } from '@golf/core/schemas/course';
 import type { HolesPlayed } from '@golf/core/schemas/round';
+import type { Setup } from '@golf/core/schemas/roundInput';
 import type { CupTeam } from '@golf/core/schemas/trip';
 import type { ItemType, SheetGame } from '@golf/core/schemas/tripItinerary';
 import { date, doublePrecision, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
@@ -64,6 +66,8 @@ export const teeSheets = pgTable(
     courseId: uuid().notNull(),
     courseName: text().notNull(),
     teeSetId: uuid().notNull(),
+    /** Copies of the tees in use, so that the sheet outlives an edit to them. */
+    tees: jsonb().$type<TeeSet[]>().notNull(),
     memberTees: jsonb().$type<Record<string, string>>().notNull(),
     holes: text().$type<HolesPlayed>().notNull(),
     firstTime: text().notNull(),
@@ -90,11 +94,25 @@ export const itineraryItems = pgTable(
     lng: doublePrecision(),
     notes: text(),
     teeSheetId: uuid().references(() => teeSheets.id, { onDelete: 'cascade' }),
+    /** The group's place on its tee sheet. */
+    slot: integer(),
     /** The round whose seats are this tee time's group. It may have been deleted or unlinked since. */
     roundId: uuid(),
     arrival: integer().generatedByDefaultAsIdentity(),
   },
   (table) => [index().on(table.tripId), index().on(table.teeSheetId)],
+);
+
+/** A draft as it was before it lost a player. A phone with no signal may still be scoring on it. */
+export const formerLineUps = pgTable(
+  'former_line_ups',
+  {
+    id: integer().primaryKey().generatedByDefaultAsIdentity(),
+    tripId: ofTrip(),
+    roundId: uuid().notNull(),
+    setup: jsonb().$type<Setup>().notNull(),
+  },
+  (table) => [index().on(table.tripId), index().on(table.roundId)],
 );
 
 export const tripPosts = pgTable(

@@ -1,0 +1,120 @@
+import type { TripChange, TripInput } from '@golf/core/schemas/trip';
+import { MAX_TRIP_DAYS } from '@golf/core/trips/limits';
+import { dayAfter, daysBetween, tripClock } from '@golf/core/trips/localTime';
+import { and, eq, notInArray, or, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { tripIdsOf } from '../access/conditions';
+import { users } from '../accounts/tables';
+import type { Db } from '../database/database';
+import { badInput, conflict, notFound } from '../http/errors';
+import { rounds } from '../rounds/tables';
+import { refreshDrafts, rehostDrafts } from './drafts';
+import { updateTrip, type TripEdit, type TripRow } from './editing';
+import { stopsOf } from './itinerary';
+import { itineraryItems, teeSheets, tripMembers, trips } from './tables';
+import { zoneAt } from './timeZones';
+
+function requireDates({ startDate, endDate }: Pick<TripRow, 'startDate' | 'endDate'>): void {
+  const days = daysBetween(startDate, endDate) + 1;
+  if (days < 1) throw badInput('endDate', 'Must not be before the first day');
+  if (days > MAX_TRIP_DAYS) throw badInput('endDate', `A trip lasts at most ${MAX_TRIP_DAYS} days`);
+}
+
+/** Makes a trip with its organiser on it. A repeat does nothing. */
+export async function createTrip(tx: Db, userId: string, input: TripInput): Promise<void> {
+  requireDates(input);
+  const [user] = await tx.select().from(users).where(eq(users.id, userId));
+  if (!user) throw notFound('user');
+  const created = await tx
+    .insert(trips)
+    .values({
+      ...input,
+      organiserId: userId,
+      timeZone: input.timeZone ?? (await zoneAt(input)),
+      visibility: input.visibility ?? user.defaultVisibility,
+    })
+    .onConflictDoNothing()
+    .returning({ id: trips.id });
+  if (created.length === 0) {
+    const own = await tx.$count(trips, and(eq(trips.id, input.id), sql`${trips.id} in ${tripIdsOf(userId)}`));
+    if (own === 0) throw conflict('conflict', 'That id is already in use');
+    return;
+  }
+  await tx.insert(tripMembers).values({
+    id: randomUUID(),
+    tripId: input.id,
+    userId,
+    role: 'organiser',
+    status: 'joined',
+    handicapIndex: user.computedIndex ?? user.startingIndex,
+  });
+}
+
+export async function handOver(edit: TripEdit, userId: string): Promise<TripEdit> {
+  const { tx, trip } = edit;
+  const ofTrip = eq(tripMembers.tripId, trip.id);
+  await tx.update(tripMembers).set({ role: 'member' }).where(ofTrip);
+  const heirs = await tx
+    .update(tripMembers)
+    .set({ role: 'organiser' })
+    .where(and(ofTrip, eq(tripMembers.userId, userId), eq(tripMembers.status, 'joined')))
+    .returning();
+  if (heirs.length === 0) throw badInput('organiserId', 'The organiser must be a member with an account');
+  const handed = await updateTrip(edit, { organiserId: userId });
+  await rehostDrafts(handed);
+  return handed;
+}
+
+/** A round that has started stays on the day that it was played. */
+async function moveItinerary(edit: TripEdit, days: number): Promise<void> {
+  const { tx, trip } = edit;
+  const started = (await stopsOf(tx, trip.id)).filter(({ status }) => status && status !== 'draft');
+  const fixedSheetIds = started.flatMap(({ teeSheetId }) => teeSheetId ?? []);
+  const { teeSheetId } = itineraryItems;
+  await tx
+    .update(itineraryItems)
+    .set({ day: sql`${itineraryItems.day} + ${days}::int` })
+    .where(
+      and(eq(itineraryItems.tripId, trip.id), or(sql`${teeSheetId} is null`, notInArray(teeSheetId, fixedSheetIds))),
+    );
+  await tx
+    .update(teeSheets)
+    .set({ day: sql`${teeSheets.day} + ${days}::int` })
+    .where(and(eq(teeSheets.tripId, trip.id), notInArray(teeSheets.id, fixedSheetIds)));
+  const played = started.map(({ day }) => day);
+  const uncountedDays = trip.uncountedDays.map((day) => (played.includes(day) ? day : dayAfter(day, days)));
+  await refreshDrafts(await updateTrip(edit, { uncountedDays }));
+}
+
+export async function changeDetails(edit: TripEdit, { organiserId, moveItems, ...columns }: TripChange): Promise<void> {
+  const before = edit.trip;
+  const after = { ...before, ...columns };
+  requireDates(after);
+  const moved = after.lat !== before.lat || after.lng !== before.lng;
+  const timeZone = columns.timeZone ?? (moved ? await zoneAt(after) : before.timeZone);
+  const changed = await updateTrip(edit, { ...columns, timeZone });
+  const shift = daysBetween(before.startDate, after.startDate);
+  if (moveItems && shift !== 0) await moveItinerary(changed, shift);
+  if (organiserId && organiserId !== before.organiserId) await handOver(changed, organiserId);
+}
+
+export async function countDay(edit: TripEdit, day: string, counted: boolean): Promise<void> {
+  const others = edit.trip.uncountedDays.filter((other) => other !== day);
+  if (!counted && others.length >= 2 * MAX_TRIP_DAYS) throw conflict('too_many_days', 'Too many days do not count');
+  await updateTrip(edit, { uncountedDays: counted ? others : [...others, day].sort() });
+}
+
+/** The rounds stay with their players. So do today's drafts, on which a group with no signal may be scoring. */
+export async function deleteTrip({ tx, trip }: TripEdit): Promise<void> {
+  const today = tripClock(Date.now(), trip.timeZone).day;
+  const ofTrip = eq(rounds.tripId, trip.id);
+  const seated = sql`exists (select from round_players p where p.round_id = ${rounds.id})`;
+  await tx
+    .delete(rounds)
+    .where(and(ofTrip, eq(rounds.status, 'draft'), sql`not (${rounds.date} = ${today} and ${seated})`));
+  await tx
+    .update(rounds)
+    .set({ tripId: null, version: sql`${rounds.version} + 1` })
+    .where(ofTrip);
+  await tx.delete(trips).where(eq(trips.id, trip.id));
+}
