@@ -1,14 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { friendsQuery } from '@/hooks/useFriends';
 import { followAddress, forgetAddress } from '@/navigation/address';
 import { forgetPlace, loadPlace } from '@/navigation/lastPlace';
 import { loadLazyScreens } from '@/navigation/lazyScreen';
-import { queryClient, restoreQueries } from '@/services/api/queryClient';
-import { startCrashReports } from '@/services/crash/crashReports';
+import { startNotifications } from '@/navigation/notifications';
+import { restoreQueries } from '@/services/api/queryClient';
+import { reportCrash, startCrashReports } from '@/services/crash/crashReports';
+import { startSync } from '@/services/sync/connection';
 import { watchForUpdates } from '@/services/updates/appUpdate';
 import { useAppUpdate } from '@/stores/appUpdate';
 import { onSignOut, restoreSession, useSession } from '@/stores/session';
+import { resumeTracking, stopTrackingAtSignOut } from '@/stores/tracking';
 
 /** Long enough for the first screen to be drawn and to ask for its data. */
 const SETTLE_MS = 300;
@@ -18,14 +20,11 @@ export function startAtHome(): void {
   forgetPlace();
 }
 
-/** Fetches what a golfer may need once the signal has gone. */
-function stockUp(): void {
-  if (useSession.getState().user) void queryClient.prefetchQuery(friendsQuery);
+function beginSession(): void {
+  if (useSession.getState().user) resumeTracking().catch(reportCrash);
 }
 
 async function afterFirstScreen(): Promise<void> {
-  stockUp();
-  useSession.subscribe((session, before) => session.token !== before.token && stockUp());
   await loadLazyScreens();
   // Last, so that the service worker finds both scripts in the browser's cache.
   await watchForUpdates((install) => useAppUpdate.setState({ install }));
@@ -34,8 +33,16 @@ async function afterFirstScreen(): Promise<void> {
 async function start(): Promise<void> {
   void startCrashReports();
   await restoreSession();
-  await Promise.allSettled([restoreQueries(), followAddress().then((afresh) => (afresh ? loadPlace() : undefined))]);
+  await Promise.allSettled([
+    restoreQueries(),
+    startSync(),
+    followAddress().then((afresh) => (afresh ? loadPlace() : undefined)),
+  ]);
   onSignOut(startAtHome);
+  stopTrackingAtSignOut();
+  startNotifications();
+  beginSession();
+  useSession.subscribe((session, before) => session.token !== before.token && beginSession());
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   setTimeout(afterFirstScreen, SETTLE_MS);
 }

@@ -1,6 +1,9 @@
+import { cardGaps } from '@golf/core/scoring/gaps';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { create } from 'zustand';
+import { useMe } from '@/stores/session';
+import { useLocalRounds } from './useLocalRounds';
 
 export interface NextStep {
   label: string;
@@ -30,5 +33,12 @@ export function useOfferNextStep(step: NextStep | null): void {
 export function useNextStep(): NextStep {
   const navigation = useNavigation();
   const offered = useOffer((offer) => offer.step);
-  return offered ?? { label: 'Start round', onPress: () => navigation.navigate('NewRound') };
+  const me = useMe();
+  const round = useLocalRounds().find(({ status }) => status === 'in_progress');
+  if (offered) return offered;
+  if (!round) return { label: 'Start round', onPress: () => navigation.navigate('NewRound') };
+  const card = { roundId: round.id };
+  return round.hostId === me.id && cardGaps(round).length === 0
+    ? { label: 'Lock round', onPress: () => navigation.navigate('Scorecard', { ...card, lock: true }) }
+    : { label: 'Enter scores', onPress: () => navigation.navigate('Scorecard', card) };
 }

@@ -1,5 +1,11 @@
 import type { Page } from '@golf/core/schemas/common';
-import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { api } from '@/services/api/client';
 
 interface PagedQueryOptions {
@@ -7,6 +13,8 @@ interface PagedQueryOptions {
   /** Keeps the first pages on the device. */
   offline?: boolean;
   enabled?: boolean;
+  /** Shows the last key's items while the next load, as a search does between letters. */
+  keepPrevious?: boolean;
 }
 
 function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
@@ -17,7 +25,7 @@ function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   path: string,
-  { params, offline, enabled }: PagedQueryOptions = {},
+  { params, offline, enabled, keepPrevious }: PagedQueryOptions = {},
 ): UseInfiniteQueryResult<Item[]> {
   return useInfiniteQuery({
     queryKey,
@@ -28,5 +36,13 @@ export function usePagedQuery<Item>(
     select: allItems<Item>,
     meta: { offline },
     enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
+}
+
+export type PagedItems<Item> = Omit<UseInfiniteQueryResult<Item[]>, 'data'> & { data: Item[] | undefined };
+
+/** The same query showing other items, as when unsent ones join the server's. */
+export function withItems<Item>(query: UseInfiniteQueryResult<Item[]>, data: Item[] | undefined): PagedItems<Item> {
+  return { ...query, data };
 }

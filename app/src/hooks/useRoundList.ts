@@ -1,8 +1,29 @@
+import { summaryOf } from '@golf/core/rounds/summary';
 import type { RoundSummary } from '@golf/core/schemas/round';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { usePagedQuery } from './usePagedQuery';
+import { useMemo } from 'react';
+import { useLocalRounds } from './useLocalRounds';
+import { usePagedQuery, withItems, type PagedItems } from './usePagedQuery';
+import { useQueued } from './useRound';
 
-/** The user's rounds, newest first. */
-export function useRoundList(): UseInfiniteQueryResult<RoundSummary[]> {
-  return usePagedQuery<RoundSummary>(['rounds', 'mine'], '/rounds', { offline: true });
+/** The user's rounds, newest first, with what was started, scored, locked or discarded with no signal. */
+export function useRoundList(): PagedItems<RoundSummary> {
+  const query = usePagedQuery<RoundSummary>(['rounds', 'mine'], '/rounds', { offline: true });
+  const local = useLocalRounds();
+  const discards = useQueued('round.discard');
+  const listed = query.data;
+
+  const rounds = useMemo(() => {
+    if (!listed && local.length === 0) return undefined;
+    const discarded = discards.filter(({ refusal }) => !refusal).map(({ write }) => write.roundId);
+    const replaced = new Set([...local.map(({ id }) => id), ...discarded]);
+    const own = local.map((round) => ({
+      ...summaryOf(round),
+      coverUrl: listed?.find(({ id }) => id === round.id)?.coverUrl ?? null,
+    }));
+    return [...own, ...(listed ?? []).filter(({ id }) => !replaced.has(id))].sort(
+      (a, b) => Number(a.date < b.date) - Number(a.date > b.date),
+    );
+  }, [listed, local, discards]);
+
+  return withItems(query, rounds);
 }

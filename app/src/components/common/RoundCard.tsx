@@ -23,8 +23,10 @@ type Player = RoundSummary['players'][number];
 const STATUS = { draft: 'Not started', in_progress: 'In progress', locked: null };
 
 /** Those lowest against par. A finished round is led only from a full card, and nobody leads alone or all together. */
-function leadersOf({ players, status, holeCount }: RoundSummary): Player[] {
-  const ranked = players.filter((player) => player.toPar !== null && (status !== 'locked' || player.holesPlayed === holeCount));
+export function leadersOf({ players, status, holeCount }: RoundSummary): Player[] {
+  const ranked = players.filter(
+    (player) => player.toPar !== null && (status !== 'locked' || player.holesPlayed === holeCount),
+  );
   const best = Math.min(...ranked.map((player) => player.toPar ?? Infinity));
   const leaders = ranked.filter((player) => player.toPar === best);
   return leaders.length < players.length ? leaders : [];
@@ -39,7 +41,9 @@ function RoundCard({ round, note }: RoundCardProps): ReactElement {
   const navigation = useNavigation();
   const leaders = leadersOf(round);
   const facts = [formatDay(round.date), `${round.holeCount} holes`, STATUS[round.status], note].filter(Boolean);
-  const scores = round.players.map((player) => [player.name, scoreOf(player), leaders.includes(player) && 'leader'].filter(Boolean).join(' '));
+  const scores = round.players.map((player) =>
+    [player.name, scoreOf(player), leaders.includes(player) && 'leader'].filter(Boolean).join(' '),
+  );
   return (
     <Card
       style={styles.card}
