@@ -22,8 +22,8 @@ function open({ name, params }: Destination): void {
 
 /** A player who is looking at the round sees its lock for themselves. */
 function isInView({ params }: Destination): boolean {
-  const shown: Destination['params'] = navigationRef.getCurrentRoute()?.params;
-  return params?.roundId !== undefined && params.roundId === shown?.roundId;
+  const shown = navigationRef.getCurrentRoute()?.params ?? {};
+  return 'roundId' in shown && shown.roundId === params?.roundId;
 }
 
 /** Keeps the reminders in step with the upcoming trips that Home loads. Signing out clears both. */
