@@ -1,0 +1,43 @@
+import type { MediaItem } from '@golf/core/schemas/media';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { albumKey, albumPath } from '@/services/photos/mediaQueries';
+import { inAlbumOrder, pendingShotOf, shotOf, type Shot } from '@/services/photos/shots';
+import { isIn, useUploads, type Album } from '@/stores/uploads';
+import { usePagedQuery } from './usePagedQuery';
+
+export interface AlbumView {
+  /** What has loaded, with this device's unsent media in its place. */
+  shots: Shot[];
+  query: UseInfiniteQueryResult<MediaItem[]>;
+}
+
+export function usePendingShots(album: Album): Shot[] {
+  const uploads = useUploads(useShallow((state) => state.uploads.filter((upload) => isIn(album, upload))));
+  const uris = useUploads((state) => state.uris);
+  return useMemo(() => uploads.map((upload) => pendingShotOf(upload, uris)), [uploads, uris]);
+}
+
+/** Loads an album's next page for as long as `wanted`. */
+export function useMorePages({ query }: AlbumView, wanted: boolean): void {
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (wanted && hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [wanted, hasNextPage, isFetching, isError, fetchNextPage]);
+}
+
+/** A round's media is read whole. A trip's may run to thousands, so its screens ask for more as they need it. */
+export function useAlbum(album: Album): AlbumView {
+  const query = usePagedQuery<MediaItem>(albumKey(album), albumPath(album), { offline: true });
+  const pending = usePendingShots(album);
+  const { data } = query;
+  const { roundId, tripId } = album;
+  const shots = useMemo(() => {
+    const byId = new Map([...pending, ...(data ?? []).map(shotOf)].map((shot) => [shot.id, shot]));
+    return inAlbumOrder({ roundId, tripId } as Album, [...byId.values()]);
+  }, [data, pending, roundId, tripId]);
+  const view = { shots, query };
+  useMorePages(view, Boolean(roundId));
+  return view;
+}
