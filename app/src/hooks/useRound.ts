@@ -6,31 +6,13 @@ import { refreshRound } from '@/services/rounds/roundActions';
 import { entriesOf, type Entry, type Write, type WriteOf } from '@/services/sync/writes';
 import { useSync } from '@/stores/sync';
 
-/** A part of a round from the store, which is fetched afresh while a screen shows it. */
-export function useRoundPart<Part>(roundId: string, select: (round: Round) => Part): Loadable<Part> {
-  const data = useSync(useShallow(({ rounds }) => rounds[roundId] && select(rounds[roundId])));
+/** A round with this phone's unsent writes on top. It is fetched afresh, but needs no signal once the phone has it. */
+export function useRound(roundId: string): Loadable<Round> {
+  const data = useSync(({ rounds }) => rounds[roundId]);
   const queryFn = (): Promise<boolean> => refreshRound(roundId).then(() => true);
   const { error, isPaused, refetch } = useQuery({ queryKey: ['round', roundId], queryFn, staleTime: 0 });
-  // The server has not heard of a round that was started offline.
-  return { data, error: data === undefined ? error : null, isPaused, refetch };
-}
-
-/** A round with this phone's unsent writes on top. It needs no signal once the phone has it. */
-export function useRound(roundId: string): Loadable<Round> {
-  return useRoundPart(roundId, (round) => round);
-}
-
-/** The rounds that the user plays in or hosts and that are under way, newest first. They need no signal. */
-export function useOpenRounds(): Round[] {
-  const isUnderWay = (round: Round): boolean => round.status === 'in_progress' && round.myVisibility !== null;
-  return useSync(
-    useShallow(({ rounds }) =>
-      Object.values(rounds)
-        .filter(isUnderWay)
-        .reverse()
-        .sort((a, b) => b.date.localeCompare(a.date)),
-    ),
-  );
+  // A round that was started offline is no less there for the server's 404.
+  return { data, error: data ? null : error, isPaused, refetch };
 }
 
 /** The queued writes of one kind, waiting or refused, in order. */

@@ -78,3 +78,6 @@ export const cellHistoryEntry = z.object({
   outcome,
 });
 export type CellHistoryEntry = z.infer<typeof cellHistoryEntry>;
+
+export const holeBests = z.record(z.string(), z.int()).describe('Strokes by hole number, from locked rounds');
+export type HoleBests = z.infer<typeof holeBests>;

@@ -1,10 +1,19 @@
 import { id, idParams, instant, page } from '@golf/core/schemas/common';
 import { roundWithResults } from '@golf/core/schemas/round';
 import { lockRequest } from '@golf/core/schemas/roundInput';
-import { cellHistoryEntry, hole, scoreBatch, scoreReceipt, wolfBatch, wolfReceipt } from '@golf/core/schemas/score';
+import {
+  cellHistoryEntry,
+  hole,
+  holeBests,
+  scoreBatch,
+  scoreReceipt,
+  wolfBatch,
+  wolfReceipt,
+} from '@golf/core/schemas/score';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { requireRound } from '../access/checks';
+import { bestsByHole } from './bests';
 import { cellHistory } from './history';
 import { loadWithResults } from './load';
 import { lockRound } from './lock';
@@ -66,6 +75,18 @@ export const cardRoutes: FastifyPluginAsyncZod = async (app) => {
       await requireRound(app.db, userId, params.id, 'participant');
       return { items: await cellHistory(app.db, params.id, query), nextCursor: null };
     },
+  );
+
+  app.get(
+    '/me/bests',
+    {
+      schema: {
+        summary: 'Your best score on each hole of a course',
+        querystring: z.object({ courseId: id }),
+        response: { 200: holeBests },
+      },
+    },
+    ({ userId, query }) => bestsByHole(app.db, userId, query.courseId),
   );
 
   app.post(

@@ -3,6 +3,7 @@ import { roundPresence, roundSummary, roundWithResults } from '@golf/core/schema
 import { hostChange, roundChange, roundFilter, roundInput, setupChange } from '@golf/core/schemas/roundInput';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { requireRound } from '../access/checks';
+import { restoreSeats } from '../trips/restoreSeats';
 import { cardRoutes } from './cardRoutes';
 import { changeDetails } from './details';
 import { announceRound, editRound, isRepeat, requireHost, requireOpen } from './editing';
@@ -82,6 +83,7 @@ export const roundRoutes: FastifyPluginAsyncZod = async (app) => {
     '/rounds/:id/host',
     { schema: { summary: "Hand over or take the host's role", params, body: hostChange, response: theRound } },
     async ({ userId, params: { id }, body }) => {
+      if (body.userId === userId) await restoreSeats(app, userId, id, []);
       await editRound(app, userId, id, async (tx, round) => {
         if (!body.id || !(await isRepeat(tx, id, body.id, userId))) await moveHost(tx, round, userId, body.userId);
       });

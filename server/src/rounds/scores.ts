@@ -7,6 +7,7 @@ import { roundAudienceColumn } from '../access/audience';
 import { asColumn, requireRound } from '../access/checks';
 import { badInput, forbidden, notFound } from '../http/errors';
 import type { Services } from '../services';
+import { restoreSeats } from '../trips/restoreSeats';
 import { requireOpen } from './editing';
 import { scoresColumn } from './load';
 import { rounds } from './tables';
@@ -21,7 +22,8 @@ export function withoutRepeats<Write extends { id: string }>(batch: Write[], tak
  * The path of every score, in two prepared statements: read the round, merge in core, then save unless the round has
  * changed meanwhile, in which case it starts again. No row is held while this process works.
  */
-export function createScoreKeeper({ db, hub }: Services): ScoreKeeper {
+export function createScoreKeeper(services: Services): ScoreKeeper {
+  const { db, hub } = services;
   const given = sql.placeholder;
   const read = db
     .select({
@@ -35,7 +37,7 @@ export function createScoreKeeper({ db, hub }: Services): ScoreKeeper {
       holes: rounds.holes,
       startHole: rounds.startHole,
       audience: roundAudienceColumn,
-      seats: asColumn(sql<Record<string, string | null>>`(select json_object_agg(p.id, p.user_id)
+      seats: asColumn(sql<Record<string, string | null>>`(select coalesce(json_object_agg(p.id, p.user_id), '{}')
         from round_players p where p.round_id = ${rounds.id})`),
       scores: scoresColumn(sql`s.hole = any(${given('holes')}::int[])`),
       taken: asColumn(sql<Record<string, Outcome>>`(select coalesce(json_object_agg(w.id, w.outcome), '{}')
@@ -62,6 +64,10 @@ export function createScoreKeeper({ db, hub }: Services): ScoreKeeper {
     if (!round.audience.includes(userId)) await requireRound(db, userId, roundId, 'participant');
 
     const fresh = withoutRepeats(batch, round.taken);
+    const seatIds = fresh.map(({ roundPlayerId }) => roundPlayerId);
+    const regrouped = round.tripId !== null && seatIds.some((seatId) => !(seatId in round.seats));
+    if (regrouped && (await restoreSeats(services, userId, roundId, seatIds))) return keep(userId, roundId, batch);
+
     const holes = holeNumbers(round);
     for (const write of fresh) {
       requireOpen(round);

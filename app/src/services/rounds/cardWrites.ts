@@ -1,15 +1,12 @@
+import type { CellPlace } from '@golf/core/rounds/nextCell';
 import type { Round } from '@golf/core/schemas/round';
 import type { ScoreWrite } from '@golf/core/schemas/score';
+import { counted } from '@golf/core/scoring/format';
 import { cardGaps } from '@golf/core/scoring/gaps';
 import { cardFingerprint } from '@golf/core/sync/fingerprint';
 import { instantAfter } from '@golf/core/sync/stamps';
 import type { Engine } from '../sync/engine';
 import { entriesOf } from '../sync/writes';
-
-export interface CellPlace {
-  roundPlayerId: string;
-  hole: number;
-}
 
 export type CellValue = Pick<ScoreWrite, 'strokes' | 'pickedUp' | 'putts'>;
 
@@ -24,10 +21,10 @@ export interface WolfCall {
 export function describeValue({ strokes, pickedUp, putts }: CellValue): string {
   if (pickedUp) return 'picked up';
   if (strokes !== undefined) return strokes === null ? 'cleared' : String(strokes);
-  return putts === null ? 'putts cleared' : `${putts} ${putts === 1 ? 'putt' : 'putts'}`;
+  return putts === null ? 'putts cleared' : counted(putts ?? 0, 'putt');
 }
 
-function nameIn(round: Round, roundPlayerId: string): string {
+export function nameIn(round: Round, roundPlayerId: string): string {
   return round.players.find(({ id }) => id === roundPlayerId)?.name ?? 'A player';
 }
 

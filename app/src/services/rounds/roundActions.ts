@@ -1,54 +1,22 @@
 /** What a golfer does to a round as a whole. All but leaving work with no signal. */
-import { arrange, type Arrangement, type Occupant } from '@golf/core/rounds/arrangement';
-import type { TeeSet } from '@golf/core/schemas/course';
 import type { Round } from '@golf/core/schemas/round';
-import type { PlayerInput, Setup } from '@golf/core/schemas/roundInput';
 import { api } from '@/services/api/client';
 import { engine, enqueue } from '@/services/sync/connection';
 import { roundIdOf, type WriteOf } from '@/services/sync/writes';
 import { useSession } from '@/stores/session';
 import { useSync } from '@/stores/sync';
 import { newId } from '@/utils/newId';
+import { previewSetup, roundToCreate, type LocalSetup } from './localSetup';
 
-/** A setup that needs no look-up: it carries its tees, and each player's name in `guestName`, an account's too. */
-export type LocalSetup = Setup & { tees: TeeSet[] };
-
-function occupantOf({ userId = null, guestName, tripMemberId = null }: PlayerInput): Occupant {
-  const name = guestName ?? '';
-  return { userId, guestName: userId ? null : name, name, tripMemberId, handicapIndex: null };
-}
-
-/** The seats and course handicaps that a setup gives. Check it with core's `setupProblem`. */
-export function previewSetup(setup: LocalSetup): Arrangement {
-  return arrange(setup, setup.tees, occupantOf);
-}
+export { previewSetup, type LocalSetup };
 
 /** Starts a round, and gives its id. */
 export function startRound(course: { id: string; name: string }, setup: LocalSetup): string {
   const host = useSession.getState().user;
   if (!host) throw new Error('Sign in again');
-  const arrangement = previewSetup(setup);
-  const about = { id: newId(), courseId: course.id, courseName: course.name };
-  const preview: Round = {
-    ...arrangement,
-    ...about,
-    version: 0,
-    hostId: host.id,
-    formerHostIds: [],
-    tripId: null,
-    status: 'in_progress',
-    visibility: host.defaultVisibility,
-    myVisibility: host.defaultVisibility,
-    lockedAt: null,
-    incomplete: false,
-    pcc: 0,
-    note: '',
-    scores: [],
-    wolfChoices: [],
-  };
-  const body = { ...setup, ...about, tees: arrangement.tees };
-  enqueue({ kind: 'round.create', roundId: about.id, body, preview }, `The round at ${course.name}`);
-  return about.id;
+  const write = roundToCreate(newId(), host, course, setup);
+  enqueue(write, `The round at ${course.name}`);
+  return write.roundId;
 }
 
 /** Changes an open round. Seats that the setup lacks go, with their scores, so confirm that first. */

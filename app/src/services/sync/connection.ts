@@ -7,6 +7,7 @@ import { showError } from '@/services/toast';
 import { useSession } from '@/stores/session';
 import { useSync } from '@/stores/sync';
 import { newId } from '@/utils/newId';
+import { afterDelay } from './backOff';
 import { onNetworkChange, onStorageChangedElsewhere } from './deviceSignals';
 import { createEngine, type Engine } from './engine';
 import { announceEvent, announceSent } from './events';
@@ -35,6 +36,7 @@ function connect(userId: string, token: string): Connection {
       store: useSync,
       storage: AsyncStorage,
       now: Date.now,
+      schedule: afterDelay,
       newId,
       request: async (request) => (await api.request({ ...request, headers })).data,
     },

@@ -34,7 +34,7 @@ export interface Engine {
 
 export function createEngine(phone: Device, onSent?: (write: Write, reply: unknown) => void): Engine {
   let stopped = false;
-  let sendTimer: ReturnType<typeof setTimeout> | undefined;
+  let cancelSend: (() => void) | null = null;
 
   function setOnline(online: boolean): void {
     if (online !== store.getState().online) store.setState({ online });
@@ -118,8 +118,8 @@ export function createEngine(phone: Device, onSent?: (write: Write, reply: unkno
 
     enqueue(write, label) {
       queue.add(write, label);
-      sendTimer ??= setTimeout(() => {
-        sendTimer = undefined;
+      cancelSend ??= device.schedule(() => {
+        cancelSend = null;
         void sender.send();
       }, SEND_DELAY_MS);
     },
@@ -149,7 +149,7 @@ export function createEngine(phone: Device, onSent?: (write: Write, reply: unkno
     stop() {
       lastState = store.getState();
       stopped = true;
-      clearTimeout(sendTimer);
+      cancelSend?.();
       sender.stop();
     },
   };

@@ -39,7 +39,7 @@ export function createSender(
   queue: Queue,
   taken: (batch: Batch, reply: unknown) => Promise<void>,
 ): Sender {
-  const backOff = createBackOff();
+  const backOff = createBackOff(device.schedule);
   let inFlight = new AbortController();
   let draining: Promise<void> | null = null;
   let hurry = false;

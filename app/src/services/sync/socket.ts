@@ -1,5 +1,5 @@
 import type { ClientMessage, RealtimeEvent, ServerMessage } from '@golf/core/schemas/events';
-import { createBackOff } from './backOff';
+import { afterDelay, createBackOff } from './backOff';
 
 /** A socket that says nothing for this long is pinged, and one that then stays silent is dead. */
 export const QUIET_MS = 10_000;
@@ -21,7 +21,7 @@ export interface LiveSocket {
 }
 
 export function createSocket(url: string, token: string, listener: SocketListener): LiveSocket {
-  const backOff = createBackOff();
+  const backOff = createBackOff(afterDelay);
   let socket: WebSocket | null = null;
   let ready = false;
   let watchdog: ReturnType<typeof setTimeout> | undefined;

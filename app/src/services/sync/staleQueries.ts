@@ -8,6 +8,7 @@ const GATHER_MS = 50;
 
 /** The first part of the query keys that each event, or each write once sent, puts out of date. */
 const OUTDATED_BY: Partial<Record<RealtimeEvent['type'] | Write['kind'], string[]>> = {
+  'activity.create': ['activities'],
   'course.create': ['courses'],
   'tee.save': ['courses'],
   'round.create': ['rounds', 'courses'],

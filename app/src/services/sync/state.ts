@@ -1,6 +1,7 @@
 import type { Round } from '@golf/core/schemas/round';
 import type { HoleScore } from '@golf/core/schemas/score';
 import type { StoreApi } from 'zustand';
+import type { Schedule } from './backOff';
 import { roundView } from './roundView';
 import type { Entry, Request } from './writes';
 
@@ -54,6 +55,7 @@ export interface Device {
   request: (request: Request) => Promise<unknown>;
   /** The phone's own clock, in epoch milliseconds. */
   now: () => number;
+  schedule: Schedule;
   newId: () => string;
 }
 

@@ -1,4 +1,5 @@
 import type { Arrangement } from '@golf/core/rounds/arrangement';
+import type { ActivityInput } from '@golf/core/schemas/activity';
 import type { CourseInput, TeeSetChange } from '@golf/core/schemas/course';
 import type { Round } from '@golf/core/schemas/round';
 import type { HostChange, LockRequest, RoundChange, RoundInput, SetupChange } from '@golf/core/schemas/roundInput';
@@ -6,6 +7,7 @@ import type { ScoreWrite, WolfWrite } from '@golf/core/schemas/score';
 
 /** Everything that can be written with no signal. A `preview` is what the screen shows until the server answers. */
 export type Write =
+  | { kind: 'activity.create'; activity: ActivityInput }
   | { kind: 'course.create'; course: CourseInput }
   | { kind: 'tee.save'; courseId: string; teeSetId: string; tee: TeeSetChange }
   | { kind: 'round.create'; roundId: string; body: RoundInput; preview: Round }
@@ -55,6 +57,8 @@ export function requestFor(batch: [Entry, ...Entry[]]): Request {
   const { write } = batch[0];
   const round = `/rounds/${roundIdOf(write)}`;
   switch (write.kind) {
+    case 'activity.create':
+      return { method: 'POST', url: '/activities', data: write.activity };
     case 'course.create':
       return { method: 'POST', url: '/courses', data: write.course };
     case 'tee.save':

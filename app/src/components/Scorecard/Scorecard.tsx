@@ -1,0 +1,129 @@
+import { gameStandings } from '@golf/core/games/standings';
+import { cellToResume } from '@golf/core/rounds/nextCell';
+import type { Round } from '@golf/core/schemas/round';
+import { cardGaps } from '@golf/core/scoring/gaps';
+import { playingOrder } from '@golf/core/scoring/holes';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import ListRow from '@/components/common/ListRow';
+import Sheet from '@/components/common/Sheet';
+import { usePadKeyboard } from '@/hooks/usePadKeyboard';
+import { useStable } from '@/hooks/useStable';
+import { engine } from '@/services/sync/connection';
+import { createPad, type Pad } from '@/stores/pad';
+import { useMe } from '@/stores/session';
+import { shared } from '@/styles/shared';
+import { useAppTheme } from '@/theme';
+import GameStrip from './GameStrip';
+import Grid from './Grid';
+import LockDialog from './LockDialog';
+import NextStepBar from './NextStepBar';
+import ScorecardHeader from './ScorecardHeader';
+import ScorePad from './ScorePad';
+import SyncNotices from './SyncNotices';
+import WolfPrompt from './WolfPrompt';
+import { wolfQuestions } from './wolfQuestions';
+
+interface ScorecardProps {
+  round: Round;
+  locking: boolean;
+  /** The last lock was refused because the card had changed. */
+  askingAgain: boolean;
+  onLocking: (locking: boolean) => void;
+  onRecap: () => void;
+}
+
+function openPad(round: Round, userId: string): Pad {
+  const pad = createPad(engine, round.id, userId);
+  if (round.status === 'in_progress') pad.resume();
+  return pad;
+}
+
+/** The hole that the user scores next, or for someone with nothing to fill, that the group is on. */
+function holeInPlay(round: Round, userId: string): number | null {
+  if (round.status === 'locked') return null;
+  const gaps = cardGaps(round);
+  const nobodyScored = (hole: number): boolean => gaps.length > 0 && gaps.every(({ holes }) => holes.includes(hole));
+  return cellToResume(round, userId)?.hole ?? playingOrder(round).find(nobodyScored) ?? null;
+}
+
+function progressOf(round: Round, hole: number | null): string {
+  if (round.status === 'locked') return 'Locked';
+  if (round.status === 'draft') return 'Not started';
+  return hole ? `Hole ${hole}` : 'Last hole played';
+}
+
+export default function Scorecard({ round, locking, askingAgain, onLocking, onRecap }: ScorecardProps): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const userId = useMe().id;
+  const roundId = round.id;
+  const [pad] = useState(() => openPad(round, userId));
+  usePadKeyboard(pad);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setMenuOpen(true), []);
+  const openGame = useCallback(
+    (sideGameId: string) => navigation.navigate('Game', { roundId, sideGameId }),
+    [navigation, roundId],
+  );
+
+  // The host can remove the chosen cell's player or hole from another phone.
+  const order = playingOrder(round);
+  const chosen = useStore(pad.store, (state) => state.cursor);
+  const player = round.players.find(({ id }) => id === chosen?.roundPlayerId);
+  const cursor = player && chosen && order.includes(chosen.hole) ? chosen : null;
+  const hole = cursor?.hole ?? holeInPlay(round, userId);
+
+  const standings = useMemo(() => gameStandings(round), [round]);
+  const questions = useStable(wolfQuestions(round, standings, cursor?.hole, userId));
+  const mayLock = round.hostId === userId && round.status !== 'locked';
+
+  return (
+    <View style={[shared.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
+      <ScorecardHeader courseName={round.courseName} progress={progressOf(round, hole)} onMenu={openMenu} />
+      <SyncNotices roundId={roundId} />
+      <GameStrip standings={standings} onOpen={openGame} />
+      <Grid round={round} userId={userId} cursor={cursor} nextHole={hole} onChoose={pad.choose} />
+      <View style={[styles.controls, { backgroundColor: colors.cardBand, paddingBottom: insets.bottom + 6 }]}>
+        {questions.map((question) => (
+          <WolfPrompt key={question.sideGameId} roundId={roundId} question={question} />
+        ))}
+        {cursor && player ? (
+          <ScorePad round={round} player={player} cursor={cursor} pad={pad} />
+        ) : (
+          <NextStepBar
+            round={round}
+            userId={userId}
+            hole={hole ?? order.at(-1) ?? 1}
+            pad={pad}
+            onLock={() => onLocking(true)}
+            onRecap={onRecap}
+          />
+        )}
+      </View>
+      {menuOpen && (
+        <Sheet visible title={round.courseName} onDismiss={() => setMenuOpen(false)}>
+          {mayLock && (
+            <ListRow
+              icon="lock-outline"
+              title="Lock round"
+              onPress={() => {
+                setMenuOpen(false);
+                onLocking(true);
+              }}
+            />
+          )}
+        </Sheet>
+      )}
+      {locking && mayLock && (
+        <LockDialog round={round} standings={standings} askingAgain={askingAgain} onDismiss={() => onLocking(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: 5, paddingHorizontal: 6, paddingTop: 6 } });
