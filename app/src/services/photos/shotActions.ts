@@ -1,0 +1,21 @@
+import type { MediaItem } from '@golf/core/schemas/media';
+import { api } from '@/services/api/client';
+import { shareFile } from '@/services/storage/shareFile';
+import { deleteMedia, moveMedia } from './mediaQueries';
+import type { Shot } from './shots';
+import { changeUpload, removeUpload } from './uploadList';
+
+export async function moveShot({ id, item }: Shot, hole: number | null): Promise<void> {
+  await (item ? moveMedia(item, hole) : changeUpload(id, { hole }));
+}
+
+export async function deleteShot({ item, upload }: Shot): Promise<void> {
+  await (item ? deleteMedia(item) : removeUpload(upload));
+}
+
+/** Hands the full photo or video to the share sheet, or downloads it in a browser. */
+export async function shareMedia({ id, day, storageKey }: MediaItem): Promise<void> {
+  const { data, headers } = await api.get<ArrayBuffer>(`/media/${id}`, { responseType: 'arraybuffer', timeout: 0 });
+  const name = `golf-${day}-${id.slice(0, 8)}.${storageKey.split('.').at(-1)}`;
+  await shareFile({ name, mimeType: String(headers['content-type']), content: new Uint8Array(data) });
+}
