@@ -8,8 +8,7 @@ import Toasts from '@/components/common/Toasts';
 import AppNavigator from '@/navigation/AppNavigator';
 import { lazyScreen } from '@/navigation/lazyScreen';
 import SignInScreen from '@/screens/account/SignInScreen';
-import { reportCrash } from '@/services/crash/crashReports';
-import { startApp, startAtHome } from '@/startApp';
+import { handleCrash, startApp, startAtHome } from '@/startApp';
 import { useSession } from '@/stores/session';
 
 const WelcomeScreen = lazyScreen('Welcome');
@@ -29,7 +28,7 @@ export default function App(): ReactElement | null {
     <AppProviders>
       <StatusBar style="auto" />
       <PhoneFrame>
-        <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash} onReset={startAtHome}>
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={handleCrash} onReset={startAtHome}>
           <CurrentScreen />
         </ErrorBoundary>
         <Toasts />

@@ -4,8 +4,9 @@ import { followAddress, forgetAddress } from '@/navigation/address';
 import { forgetPlace, loadPlace } from '@/navigation/lastPlace';
 import { loadLazyScreens } from '@/navigation/lazyScreen';
 import { startNotifications } from '@/navigation/notifications';
-import { restoreQueries } from '@/services/api/queryClient';
+import { queryClient, restoreQueries } from '@/services/api/queryClient';
 import { reportCrash, startCrashReports } from '@/services/crash/crashReports';
+import { startUploads } from '@/services/photos/uploadQueue';
 import { startSync } from '@/services/sync/connection';
 import { watchForUpdates } from '@/services/updates/appUpdate';
 import { useAppUpdate } from '@/stores/appUpdate';
@@ -18,6 +19,12 @@ const SETTLE_MS = 300;
 export function startAtHome(): void {
   forgetAddress();
   forgetPlace();
+}
+
+/** A stored reply may be the cause of a crash, and would repeat it at every start, so all are fetched again. */
+export function handleCrash(error: unknown): void {
+  reportCrash(error);
+  void queryClient.invalidateQueries({ refetchType: 'all' });
 }
 
 function beginSession(): void {
@@ -41,6 +48,7 @@ async function start(): Promise<void> {
   onSignOut(startAtHome);
   stopTrackingAtSignOut();
   startNotifications();
+  startUploads();
   beginSession();
   useSession.subscribe((session, before) => session.token !== before.token && beginSession());
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

@@ -1,9 +1,17 @@
 // Stand-ins for native modules. A test that cares what one does mocks it again itself.
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => ({ play: jest.fn(), pause: jest.fn() }) }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: () => ({ play: jest.fn(), pause: jest.fn() }),
+}));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -25,8 +33,8 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
-  getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true, canAskAgain: true })),
   scheduleNotificationAsync: jest.fn(async () => 'id'),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -36,3 +44,8 @@ jest.mock('expo-notifications', () => ({
 
 // No test reaches a network: until it calls `answerApi`, there is no signal.
 beforeEach(() => require('./api').answerApi({}));
+
+// A finished mutation's five-minute timer would keep jest from exiting.
+beforeAll(() => {
+  require('@/services/api/queryClient').queryClient.getDefaultOptions().mutations.gcTime = Infinity;
+});

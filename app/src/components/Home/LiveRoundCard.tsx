@@ -21,11 +21,6 @@ export default function LiveRoundCard({ round }: LiveRoundCardProps): ReactEleme
   const navigation = useNavigation();
   const leaders = leadersOf(round);
   const played = Math.max(0, ...round.players.map(({ holesPlayed }) => holesPlayed));
-  const facts = [
-    'In progress',
-    round.date !== today() && formatDay(round.date),
-    `${played} of ${round.holeCount} holes`,
-  ];
   return (
     <Card
       style={[styles.card, { backgroundColor: colors.cardHeader }]}
@@ -34,7 +29,7 @@ export default function LiveRoundCard({ round }: LiveRoundCardProps): ReactEleme
       <View style={shared.row}>
         <View style={shared.grow}>
           <Text variant="labelLarge" style={{ color: brand.paleGreen }}>
-            {facts.filter(Boolean).join(' · ')}
+            In progress · {round.date === today() ? 'Today' : formatDay(round.date)}
           </Text>
           <Text variant="titleLarge" numberOfLines={2} style={[shared.bold, { color: colors.onCardHeader }]}>
             {round.courseName}
@@ -49,6 +44,9 @@ export default function LiveRoundCard({ round }: LiveRoundCardProps): ReactEleme
             style={[styles.hole, { backgroundColor: hole < played ? brand.paleGreen : colors.hillFar }]}
           />
         ))}
+        <Text variant="labelMedium" style={styles.count}>
+          {played} of {round.holeCount} holes
+        </Text>
       </View>
       <View style={shared.wrap}>
         {round.players.map((player) => (
@@ -66,6 +64,7 @@ export default function LiveRoundCard({ round }: LiveRoundCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, borderWidth: 0 },
-  holes: { flexDirection: 'row', gap: 3 },
+  holes: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  count: { marginLeft: spacing.sm, color: brand.paleGreen },
   hole: { flex: 1, height: 4, borderRadius: 2 },
 });

@@ -17,8 +17,17 @@ interface ConfirmDialogProps extends Omit<SheetProps, 'footer'> {
 }
 
 function OpenDialog(props: ConfirmDialogProps): ReactElement {
-  const { message, confirmLabel, cancelLabel = 'Cancel', danger, confirmDisabled, onConfirm, children, ...sheet } = props;
-  const confirm = useMutation({ mutationFn: async () => onConfirm(), onSuccess: () => sheet.onDismiss(), gcTime: 0 });
+  const {
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    danger,
+    confirmDisabled,
+    onConfirm,
+    children,
+    ...sheet
+  } = props;
+  const confirm = useMutation({ mutationFn: async () => onConfirm(), onSuccess: () => sheet.onDismiss() });
   return (
     <Sheet
       {...sheet}

@@ -6,8 +6,8 @@ import { useAppTheme } from '@/theme';
 
 export const HILLS_HEIGHT = 80;
 
-const FAR = 'M0 6C40 -2 90 -2 130 8S180 30 195 30S220 18 260 8S350 -2 390 6V80H0Z';
-const NEAR = 'M0 20C40 8 95 5 135 17S180 46 195 46S215 29 255 17S350 8 390 20V80H0Z';
+const FAR = 'M0 7C40 -2 85 -2 125 8C155 15 170 26 195 26S235 15 265 8C305 -2 350 -2 390 7V80H0Z';
+const NEAR = 'M0 20C40 8 85 6 125 17C155 25 170 42 195 42S235 25 265 17C305 6 350 8 390 20V80H0Z';
 
 /** Two hills and their valley along the bottom of the screen, down behind the home bar. */
 export default function Hills(): ReactElement {

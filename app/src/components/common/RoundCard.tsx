@@ -1,12 +1,11 @@
 import type { RoundSummary } from '@golf/core/schemas/round';
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { absoluteUrl } from '@/services/api/client';
+import CoverPhoto from '@/components/Media/CoverPhoto';
 import { shared } from '@/styles/shared';
-import { radius, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { formatDay } from '@/utils/dates';
 import Card from './Card';
 import Muted from './Muted';
@@ -61,7 +60,7 @@ function RoundCard({ round, note }: RoundCardProps): ReactElement {
           ))}
         </View>
       </View>
-      {round.coverUrl && <Image source={absoluteUrl(round.coverUrl)} alt="" style={styles.photo} />}
+      {round.coverUrl && <CoverPhoto url={round.coverUrl} />}
     </Card>
   );
 }
@@ -71,5 +70,4 @@ export default memo(RoundCard);
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 10 },
-  photo: { width: 80, height: 80, borderRadius: radius.chip },
 });

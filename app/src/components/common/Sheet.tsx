@@ -40,7 +40,11 @@ export default function Sheet({ visible, title, onDismiss, children, footer, tal
               styles.sheet,
               framed && styles.floating,
               tall && shared.fill,
-              { backgroundColor: colors.background, paddingBottom: insets.bottom },
+              {
+                backgroundColor: colors.background,
+                boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
+                paddingBottom: insets.bottom,
+              },
             ]}
           >
             <View style={[shared.row, styles.header]}>
@@ -49,7 +53,11 @@ export default function Sheet({ visible, title, onDismiss, children, footer, tal
               </Text>
               <IconAction icon="close" label="Close" onPress={onDismiss} />
             </View>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[shared.page, styles.content]}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[shared.page, styles.content]}
+            >
               {children}
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -64,7 +72,13 @@ export default function Sheet({ visible, title, onDismiss, children, footer, tal
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   centredStage: { justifyContent: 'center', marginBottom: spacing.xl },
-  sheet: { zIndex: 1, width: '100%', flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  sheet: {
+    zIndex: 1,
+    width: '100%',
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   floating: { maxWidth: FRAME_WIDTH - spacing.xxl, maxHeight: 760, borderRadius: radius.sheet },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingTop: spacing.md },
   title: { fontSize: 20, fontWeight: '700' },
