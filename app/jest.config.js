@@ -9,6 +9,7 @@ function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)'],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

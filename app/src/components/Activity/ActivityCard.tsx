@@ -1,10 +1,10 @@
-import type { ActivitySummary } from '@golf/core/schemas/activity';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import Card from '@/components/common/Card';
 import Muted from '@/components/common/Muted';
+import type { ListedActivity } from '@/hooks/useActivities';
 import { useMe } from '@/stores/session';
 import { shared } from '@/styles/shared';
 import { spacing, useAppTheme } from '@/theme';
@@ -12,19 +12,21 @@ import { formatDay, localDay } from '@/utils/dates';
 import { figuresOf, KINDS } from './describe';
 
 interface ActivityCardProps {
-  activity: ActivitySummary;
-  /** It is still on this phone only, so it cannot be opened. */
-  unsent?: boolean;
+  activity: ListedActivity;
 }
 
-export default function ActivityCard({ activity, unsent }: ActivityCardProps): ReactElement {
+export default function ActivityCard({ activity }: ActivityCardProps): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const [main, second] = figuresOf(activity, useMe().units);
+  const { unsent } = activity;
   const { label, icon } = KINDS[activity.type];
   const facts = [formatDay(localDay(new Date(activity.startedAt))), activity.discipline, unsent && 'Not sent yet'];
   return (
-    <Card style={styles.card} onPress={unsent ? undefined : () => navigation.navigate('Activity', { activityId: activity.id })}>
+    <Card
+      style={styles.card}
+      onPress={unsent ? undefined : () => navigation.navigate('Activity', { activityId: activity.id })}
+    >
       <Icon source={icon} size={28} color={colors.primary} />
       <View style={shared.grow}>
         <Text variant="titleMedium" style={shared.bold}>

@@ -46,8 +46,8 @@ export default function NewShootingScreen({ navigation }: ScreenProps<'NewShooti
         discipline: typed.discipline.trim() || null,
       };
     },
-    onSubmit: async (input) => {
-      await saveActivity(input);
+    onSubmit: (input) => {
+      saveActivity(input);
       navigation.popTo('Activities');
     },
   });

@@ -48,7 +48,10 @@ export default function TrackActivityScreen({ navigation }: ScreenProps<'TrackAc
   }
 
   const finish = useMutation({
-    mutationFn: (finished: Outing) => saveActivity(activityOf(finished, track, visibility)).then(leave),
+    async mutationFn(finished: Outing) {
+      saveActivity(activityOf(finished, track, visibility));
+      await leave();
+    },
   });
 
   if (!outing) {

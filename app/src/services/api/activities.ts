@@ -1,6 +1,8 @@
 import type { Activity, ActivityInput } from '@golf/core/schemas/activity';
 import type { Visibility } from '@golf/core/schemas/common';
 import type { UseQueryOptions } from '@tanstack/react-query';
+import { enqueue } from '@/services/sync/connection';
+import { formatDay, localDay } from '@/utils/dates';
 import { api } from './client';
 import { queryClient } from './queryClient';
 
@@ -13,9 +15,12 @@ export function activityQuery(activityId: string): UseQueryOptions<Activity> {
   };
 }
 
-export async function saveActivity(input: ActivityInput): Promise<void> {
-  await api.post('/activities', input);
-  refreshLists();
+/** Needs no signal: it goes through the queue. */
+export function saveActivity(activity: ActivityInput): void {
+  enqueue(
+    { kind: 'activity.create', activity },
+    `Your ${activity.type} on ${formatDay(localDay(new Date(activity.startedAt)))}`,
+  );
 }
 
 export async function shareActivity({
