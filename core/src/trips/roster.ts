@@ -2,6 +2,7 @@
 import { parseHandicap } from '../handicap/handicapText';
 import { MAX_NAME_LENGTH } from './limits';
 import { nameKey } from './players';
+import { pastedLines, type PastedLine } from './rosterLines';
 
 /** Room for 64 players with a spreadsheet's other columns beside them. */
 export const MAX_ROSTER_LENGTH = 20_000;
@@ -47,21 +48,15 @@ const INDEX_HEADINGS = [
   /handicap|hcp|hdcp/,
 ];
 
+const MOST_TITLE_LINES = 3;
 const TOTALS = /^(grand |sub ?)?(totals?|average|avg|count)\b/i;
-const NOTE = /^(#\s|\/\/|sep=)|:$/;
+const NOTE = /^(#\s|\/\/|sep=|```)|:$/;
 const LIST_MARK = /^(?:[-–—*•·>]+\s*|#?\d{1,2}\s*[.):-]\s*(?=\p{L})|#?\d{1,2}\s+(?=\p{L}.*\d))/u;
 const CONTACT = /[^\s,;]{1,64}@[^\s,;]+|[+(]?\d(?:[ ()-]{0,2}\d){6,}/g;
 const NO_INDEX = /^(n\/?a|#n\/a|nh|none|null|tb[acd]|unknown|no handicap|[-–—?]+)$/i;
+const NO_INDEX_AT_END = /[\s(:–—-]+(n\/a|tb[acd]|no handicap|\?+)\)?$/i;
 const INDEX_WORD = /\b(?:plays off|off|handicap|index|hcp|hdcp|h'?cap|hi)\b[.:= ]*(?=[+\d]|scr)/gi;
 const INDEX_START = /(?:\+\s*|(?<=[\s(,:])[-−–])?[.]?\d|\bscr(atch)?\W*$/i;
-
-function cellsOf(line: string, separator: string): string[] {
-  const cell = new RegExp(`(?:^|[${separator}]) *(?:"((?:[^"]|"")*)" *(?=[${separator}]|$)|([^${separator}]*))`, 'g');
-  // The space keeps an empty first cell from being a match of no length, which would swallow the second.
-  return [...` ${line}`.matchAll(cell)].map(([, quoted, plain = '']) =>
-    (quoted?.replaceAll('""', '"') ?? plain).replace(/\s+/g, ' ').trim(),
-  );
-}
 
 function columnsOf(cells: string[]): Columns | null {
   const headings = cells.map((cell) =>
@@ -95,9 +90,13 @@ function readWords(cells: string[], separator: string): Reading {
   const line = filled
     .join(separator === ',' ? ',' : ' ; ')
     .replace(LIST_MARK, '')
-    .replace(INDEX_WORD, '');
+    .replace(INDEX_WORD, '')
+    .replace(NO_INDEX_AT_END, '');
   const start = line.search(INDEX_START);
-  if (start === -1) return { name: line.replace(/\s*[,;]\s*/g, ' '), index: '' };
+  if (start === -1) {
+    const problem = separator === ',' && filled.length > 2 ? 'Put one name a line' : undefined;
+    return { name: line.replace(/\s*[,;]\s*/g, ' '), index: '', problem };
+  }
 
   const [before, after] = [line.slice(0, start), line.slice(start)];
   const figures = after.match(/[-−–+]?\s*\d*[.,]?\d+|^scr(atch)?/gi) ?? [];
@@ -110,8 +109,13 @@ function readWords(cells: string[], separator: string): Reading {
 }
 
 function rowOf(line: number, reading: Reading): Omit<RosterRow, 'duplicate'> {
-  const name = reading.name.replace(/\s+/g, ' ').trim();
-  const index = parseHandicap(NO_INDEX.test(reading.index) ? '' : reading.index.replace(/^'/, ''));
+  const name = reading.name
+    .replace(/^[*_]+|[*_]+$/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  const index = parseHandicap(
+    NO_INDEX.test(reading.index) ? '' : reading.index.replace(INDEX_WORD, '').replace(/^'/, ''),
+  );
   const problem =
     reading.problem ??
     (/\p{L}/u.test(name) ? null : 'Needs a name') ??
@@ -120,29 +124,50 @@ function rowOf(line: number, reading: Reading): Omit<RosterRow, 'duplicate'> {
   return { line, name, handicapIndex: problem ? null : index.value, problem };
 }
 
+/** Whether the lines are mostly a name and a figure in two cells, so that any other second cell is a faulty index. */
+function isTwoColumns(lines: PastedLine[]): boolean {
+  const regular = lines.filter(
+    ({ cells }) => cells.length === 2 && !/\d/.test(cells[0]!) && /^[+\d.,]+$/.test(cells[1]!),
+  );
+  return regular.length > lines.length / 2;
+}
+
+/** How many lines lead the list as its title: a few with no index, set apart from a list that has them. */
+function titleLength(lines: PastedLine[]): number {
+  const gap = lines.findIndex(({ line }, at) => at > 0 && line > lines[at - 1]!.line + 1);
+  const hasIndex = ({ text }: PastedLine): boolean => /(^|[^\d:/-])\d{1,2}([.,]\d)?\W*$/.test(text);
+  const list = lines.slice(gap);
+  const setApart = gap > 0 && gap <= MOST_TITLE_LINES && !lines.slice(0, gap).some(hasIndex);
+  return setApart && list.length > gap && list.filter(hasIndex).length > list.length / 2 ? gap : 0;
+}
+
 export function parseRoster(text: string, namesOnTrip: string[] = []): Roster {
   if (text.length > MAX_ROSTER_LENGTH) {
     return { rows: [], skipped: [], problem: 'That is too much text. Copy only the names and the indexes' };
   }
-  const clean = text.normalize().replace(/[\0\u200b\u200e\u200f\u2060\ufeff]/g, '');
-  const separator = ['\t', ';', '|'].find((candidate) => clean.includes(candidate)) ?? ',';
-  const lines = clean
-    .split(/\r\n|[\r\n\u2028]/)
-    .map((line, at) => ({ line: at + 1, text: line.trim(), cells: cellsOf(line, separator) }))
-    .filter(({ text }) => /[\p{L}\d]/u.test(text));
-
+  const { lines, separator } = pastedLines(text);
   const headingAt = lines.findIndex(({ text, cells }) => !NOTE.test(text) && columnsOf(cells));
   const columns = headingAt === -1 ? null : columnsOf(lines[headingAt]!.cells);
+  const start = headingAt === -1 ? titleLength(lines) : headingAt;
+  const twoColumns = isTwoColumns(lines.slice(start));
+  function read(cells: string[]): Reading {
+    if (columns && columns.count > 1) return readColumns(cells, columns);
+    const [name = '', index = ''] = cells;
+    return twoColumns && cells.length === 2 && !/\d/.test(name)
+      ? { name: name.replace(LIST_MARK, ''), index }
+      : readWords(cells, separator);
+  }
+
   const seen = new Set(namesOnTrip.map(nameKey));
   const roster: Roster = { rows: [], skipped: [], problem: null };
 
   for (const [at, { line, text, cells }] of lines.entries()) {
     const repeatsHeading = text === lines[headingAt]?.text;
-    if (at < headingAt || repeatsHeading || NOTE.test(text) || TOTALS.test(cells.find(Boolean) ?? '')) {
+    if (at < start || repeatsHeading || NOTE.test(text) || TOTALS.test(cells.find(Boolean) ?? '')) {
       roster.skipped.push(text);
       continue;
     }
-    const row = rowOf(line, columns && columns.count > 1 ? readColumns(cells, columns) : readWords(cells, separator));
+    const row = rowOf(line, read(cells));
     roster.rows.push({ ...row, duplicate: seen.has(nameKey(row.name)) });
     seen.add(nameKey(row.name));
   }
