@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Muted from '@/components/common/Muted';
 import PillButton from '@/components/common/PillButton';
+import HoleCameraButton from '@/components/Media/HoleCameraButton';
 import { moveHost } from '@/services/rounds/roundActions';
 import type { Pad } from '@/stores/pad';
 import { shared } from '@/styles/shared';
@@ -41,6 +42,7 @@ export default function NextStepBar({ round, userId, hole, pad, onLock, onRecap 
           <Muted>{plays ? 'The host locks the round when every card is in.' : 'You are watching this round.'}</Muted>
         </View>
       )}
+      {(round.myVisibility !== null || round.tripId !== null) && <HoleCameraButton roundId={round.id} hole={hole} />}
     </View>
   );
 }

@@ -28,7 +28,7 @@ function PadStepper({ pad, strokes, pickedUp, putts, enteringPutts, disabled }: 
         onPress={() => pad.step(-1)}
       />
       <Text maxFontSizeMultiplier={1.2} style={[styles.strokes, { color: colors.onSurface }]}>
-        {pickedUp ? 'X' : (strokes ?? '–')}
+        {pickedUp ? 'X' : (strokes ?? '?')}
       </Text>
       <PadKey
         label="+"

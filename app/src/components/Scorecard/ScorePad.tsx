@@ -5,6 +5,7 @@ import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 import IconAction from '@/components/common/IconAction';
+import HoleCameraButton from '@/components/Media/HoleCameraButton';
 import { cellAt, mayEdit, type Pad } from '@/stores/pad';
 import { useMe } from '@/stores/session';
 import { shared } from '@/styles/shared';
@@ -23,6 +24,7 @@ interface ScorePadProps {
 
 // These stay as they are from tap to tap.
 const PadIcon = memo(IconAction);
+const Camera = memo(HoleCameraButton);
 
 export default function ScorePad({ round, player, cursor, pad }: ScorePadProps): ReactElement {
   const { colors } = useAppTheme();
@@ -79,6 +81,7 @@ export default function ScorePad({ round, player, cursor, pad }: ScorePadProps):
           disabled={disabled}
         />
         {takesPart && <PadIcon icon="history" label="Who changed this score" onPress={showHistory} />}
+        {takesPart && <Camera roundId={round.id} hole={hole} />}
       </View>
       <PadKeys pad={pad} keys={keys} par={par} disabled={disabled} />
       {showingHistory && <CellHistoryDialog round={round} place={cursor} onDismiss={() => setShowingHistory(false)} />}
@@ -90,7 +93,7 @@ const styles = StyleSheet.create({
   pad: { gap: 5 },
   line: { flexDirection: 'row', alignItems: 'center' },
   caption: { paddingLeft: 6 },
-  name: { fontSize: 17, fontWeight: '700' },
+  name: { flexShrink: 0, fontSize: 17, fontWeight: '700' },
   shrinks: { flexShrink: 1 },
   facts: { fontSize: 13 },
 });

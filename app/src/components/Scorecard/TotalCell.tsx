@@ -33,7 +33,7 @@ function TotalCell({ figures: { total, toPar, leads }, playerName, roomy }: Tota
 export default memo(TotalCell);
 
 const styles = StyleSheet.create({
-  cell: { marginVertical: 3, borderRadius: 6 },
+  cell: { marginVertical: 3, marginHorizontal: 1, borderRadius: 6 },
   large: { fontSize: 18, lineHeight: 21 },
   small: { fontSize: 12 },
   toPar: { minHeight: 14, lineHeight: 14 },

@@ -47,12 +47,13 @@ function connect(userId: string, token: string): Connection {
   );
   const started = engine.start();
   const catchUp = (): void => void started.then(engine.catchUp).catch(ignore);
-  let missedEvents = false;
+  let reconnected = false;
   const socket = createSocket(`${serverUrl.replace(/^http/, 'ws')}/realtime`, token, {
     onReady() {
       catchUp();
-      void queryClient.invalidateQueries(undefined, { cancelRefetch: missedEvents });
-      missedEvents = true;
+      // At the first connection, what is being fetched is fresh enough.
+      void queryClient.invalidateQueries(undefined, { cancelRefetch: reconnected });
+      reconnected = true;
     },
     onEvent(event) {
       started.then(() => engine.receive(event)).catch(ignore);

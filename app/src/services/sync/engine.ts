@@ -113,7 +113,6 @@ export function createEngine(phone: Device, onSent?: (write: Write, reply: unkno
 
     async start() {
       await Promise.allSettled([clock.load(), rounds.load(), queue.load()]);
-      store.setState({ loaded: true });
     },
 
     enqueue(write, label) {

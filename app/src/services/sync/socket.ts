@@ -16,14 +16,12 @@ export interface SocketListener {
 export interface LiveSocket {
   /** Connects at once, in place of any socket there is. */
   reconnect: () => void;
-  isReady: () => boolean;
   close: () => void;
 }
 
 export function createSocket(url: string, token: string, listener: SocketListener): LiveSocket {
   const backOff = createBackOff(afterDelay);
   let socket: WebSocket | null = null;
-  let ready = false;
   let watchdog: ReturnType<typeof setTimeout> | undefined;
 
   const send = (message: ClientMessage): void => socket?.send(JSON.stringify(message));
@@ -39,7 +37,6 @@ export function createSocket(url: string, token: string, listener: SocketListene
     if (socket) socket.onopen = socket.onmessage = socket.onclose = null;
     socket?.close();
     socket = null;
-    ready = false;
   }
 
   function fail(): void {
@@ -61,7 +58,6 @@ export function createSocket(url: string, token: string, listener: SocketListene
       });
       const message = JSON.parse(String(data)) as ServerMessage;
       if (message.type === 'ready') {
-        ready = true;
         backOff.reset();
         listener.onReady();
       } else if (message.type !== 'pong') listener.onEvent(message);
@@ -73,7 +69,6 @@ export function createSocket(url: string, token: string, listener: SocketListene
       backOff.reset();
       connect();
     },
-    isReady: () => ready,
     close() {
       backOff.reset();
       letGo();

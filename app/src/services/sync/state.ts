@@ -13,8 +13,6 @@ export interface Override {
 }
 
 export interface SyncState {
-  /** Whether this user's queue and rounds have been read from storage. */
-  loaded: boolean;
   /** Whether the last attempt to reach the server did. */
   online: boolean;
   /** The queue, in order: waiting and refused writes. */
@@ -29,7 +27,6 @@ export interface SyncState {
 }
 
 export const EMPTY_SYNC_STATE: SyncState = {
-  loaded: false,
   online: true,
   entries: [],
   unstoredIds: [],
