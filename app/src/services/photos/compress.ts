@@ -29,8 +29,11 @@ const fileUri = (path: string): string => path.replace(/^(file:)?\/+/, 'file:///
 export async function compressVideo(uri: string): Promise<CompressedVideo> {
   // Expo Go lacks the compressor's native half, and importing it there throws.
   if (isRunningInExpoGo()) return { uri: null, posterUri: null };
-  const { createVideoThumbnail, Video } = await import('react-native-compressor');
-  const smaller = fileUri(await Video.compress(uri, { compressionMethod: 'auto', maxSize: VIDEO_LONG_EDGE }));
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { createVideoThumbnail, Video } =
+    require('react-native-compressor') as typeof import('react-native-compressor');
+  // A video that this phone's encoder cannot take is still worth sending as it is.
+  const smaller = await Video.compress(uri, { maxSize: VIDEO_LONG_EDGE }).then(fileUri, () => uri);
   const poster = await createVideoThumbnail(smaller).catch(() => null);
   return { uri: smaller === uri ? null : smaller, posterUri: poster && fileUri(poster.path) };
 }

@@ -27,13 +27,14 @@ export function picture(width = 640, height = 480) {
 
 export const photo = (width?: number, height?: number) => picture(width, height).jpeg().toBuffer();
 
-/** An MP4 of one frame a second, padded with H.264 filler to about `bytes`. */
-export async function videoLasting(seconds: number, bytes = 0) {
+/** An MP4 of one frame repeated, padded with H.264 filler to about `bytes`. */
+export async function videoLasting(seconds: number, bytes = 0, framesASecond = 1) {
+  const frames = seconds * framesASecond;
   const input = new bunny.Input({ source: new bunny.BufferSource(video('mp4')), formats: [bunny.MP4] });
   const track = (await input.getPrimaryVideoTrack())!;
   const frame = (await new bunny.EncodedPacketSink(track).getFirstPacket())!;
   const decoderConfig = (await track.getDecoderConfig())!;
-  const filler = Buffer.alloc(Math.max(8, Math.floor(bytes / seconds) - frame.byteLength), 0xff);
+  const filler = Buffer.alloc(Math.max(8, Math.floor(bytes / frames) - frame.byteLength), 0xff);
   filler.writeUInt32BE(filler.length - 4);
   [filler[4], filler[filler.length - 1]] = [12, 0x80];
   const data = Buffer.concat([frame.data, filler]);
@@ -42,8 +43,8 @@ export async function videoLasting(seconds: number, bytes = 0) {
   const source = new bunny.EncodedVideoPacketSource('avc');
   output.addVideoTrack(source);
   await output.start();
-  for (let second = 0; second < seconds; second++) {
-    await source.add(new bunny.EncodedPacket(data, 'key', second, 1), { decoderConfig });
+  for (let at = 0; at < frames; at++) {
+    await source.add(new bunny.EncodedPacket(data, 'key', at / framesASecond, 1 / framesASecond), { decoderConfig });
   }
   await output.finalize();
   return Buffer.from(output.target.buffer!);
