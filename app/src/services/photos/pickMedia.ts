@@ -16,7 +16,7 @@ export type MediaSource = 'photo' | 'video' | 'library';
 
 export type PickOutcome = { status: 'denied' | 'cancelled' } | { status: 'picked'; added: number; refusals: string[] };
 
-export const MOST_AT_ONCE = 50;
+const MOST_AT_ONCE = 50;
 const UNDER_WAY_KEY = 'pickUnderWay';
 
 type Destination = UploadTarget & { userId: string };

@@ -47,7 +47,7 @@ beforeEach(async () => {
   signInAs(ana);
   await forgetUploads(ana.id);
   disk.clear();
-  useSync.setState({ loaded: true, entries: [] });
+  useSync.setState({ entries: [] });
   onlineManager.setOnline(true);
 });
 

@@ -12,9 +12,9 @@ import { changeUpload, findUpload, isStored, loadUploads, removeUpload } from '.
 import { compressUpload, sendUpload } from './uploadSteps';
 
 /** The wait before each of the three retries. */
-export const RETRY_DELAYS_MS = [2000, 6000, 18_000];
+const RETRY_DELAYS_MS = [2000, 6000, 18_000];
 /** The wait after an attempt that says nothing about the upload: no signal, or a server that asks for a pause. */
-export const PAUSE_MS = 10_000;
+const PAUSE_MS = 10_000;
 
 const resting = new Map<string, ReturnType<typeof setTimeout>>();
 let attempt: { id: string; controller: AbortController } | null = null;
@@ -36,8 +36,8 @@ function stopResting(): void {
 }
 
 function awaitsItsRound({ album }: Upload): boolean {
-  const { loaded, entries } = useSync.getState();
-  return !loaded || entriesOf(entries, 'round.create').some(({ write }) => write.roundId === album.roundId);
+  const { entries } = useSync.getState();
+  return entriesOf(entries, 'round.create').some(({ write }) => write.roundId === album.roundId);
 }
 
 function isServerReachable(): Promise<boolean> {
@@ -47,12 +47,17 @@ function isServerReachable(): Promise<boolean> {
   );
 }
 
-async function afterFailure({ id, failures }: Upload, error: ApiError): Promise<void> {
+/** Whether a failure says nothing about the upload itself, and so uses no retry. */
+async function isBlameless(upload: Upload, { status }: ApiError): Promise<boolean> {
+  if (status === 0) return !findUpload(upload.id) || !onlineManager.isOnline() || !(await isServerReachable());
+  // Just after a sign-in, an upload can set off before the score queue has been read.
+  return status === 401 || status === 429 || awaitsItsRound(upload);
+}
+
+async function afterFailure(upload: Upload, error: ApiError): Promise<void> {
+  const { id, failures } = upload;
   const { status } = error;
-  const cutOffByUs = status === 0 && (!findUpload(id) || !onlineManager.isOnline());
-  if (cutOffByUs || status === 401 || status === 429 || (status === 0 && !(await isServerReachable()))) {
-    return rest(id, PAUSE_MS);
-  }
+  if (await isBlameless(upload, error)) return rest(id, PAUSE_MS);
   const refused = status >= 400 && status < 500 && status !== 408;
   const delayMs = refused ? undefined : RETRY_DELAYS_MS[failures];
   if (delayMs) rest(id, delayMs);

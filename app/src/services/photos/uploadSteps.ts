@@ -6,7 +6,7 @@ import { appendStaged, stage, stagedUri, unstage } from './staging';
 import { changeUpload } from './uploadList';
 
 /** An upload may take any time, so long as it keeps moving. */
-export const STALLED_MS = 90_000;
+const STALLED_MS = 90_000;
 
 async function compressed({ id, kind, file }: Upload, original: string): Promise<Pick<Upload, 'file' | 'poster'>> {
   const { uri, posterUri } =
