@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NOTE_LENGTH, MAX_STAKE } from '../limits';
+import { MAX_NOTE_LENGTH, MAX_PLAYERS, MAX_STAKE } from '../limits';
 import { MAX_GROUP_SIZE, MAX_GROUPS, MAX_ITEMS, MAX_MEMBERS, MAX_SHEET_GAMES, MAX_TEE_SHEETS } from '../trips/limits';
 import { date, id, instant, latitude, longitude, text, wholeNumber } from './common';
 import { holesPlayed, roundStatus } from './round';
@@ -68,8 +68,8 @@ export const groupInput = z.object({
   id,
   memberIds: z
     .array(id)
-    .max(MAX_GROUP_SIZE, `A group holds at most ${MAX_GROUP_SIZE} players`)
-    .describe('In seat order. With no cup, the first two play the last two.'),
+    .max(MAX_PLAYERS)
+    .describe(`Up to ${MAX_GROUP_SIZE}, in seat order. With no cup, the first two play the last two.`),
   time: localTime.optional().describe('Left out, it follows from the first time and the interval'),
 });
 export type GroupInput = z.infer<typeof groupInput>;

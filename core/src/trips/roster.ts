@@ -10,6 +10,8 @@ export const MAX_ROSTER_LENGTH = 20_000;
 export interface RosterRow {
   /** Counted from 1. */
   line: number;
+  /** The line as it was pasted. */
+  text: string;
   name: string;
   handicapIndex: number | null;
   /** Why the line cannot be added as it is. */
@@ -108,7 +110,7 @@ function readWords(cells: string[], separator: string): Reading {
   };
 }
 
-function rowOf(line: number, reading: Reading): Omit<RosterRow, 'duplicate'> {
+function rowOf(line: number, reading: Reading): Omit<RosterRow, 'text' | 'duplicate'> {
   const name = reading.name
     .replace(/^[*_]+|[*_]+$/g, '')
     .replace(/\s+/g, ' ')
@@ -168,7 +170,7 @@ export function parseRoster(text: string, namesOnTrip: string[] = []): Roster {
       continue;
     }
     const row = rowOf(line, read(cells));
-    roster.rows.push({ ...row, duplicate: seen.has(nameKey(row.name)) });
+    roster.rows.push({ ...row, text, duplicate: seen.has(nameKey(row.name)) });
     seen.add(nameKey(row.name));
   }
   return roster;

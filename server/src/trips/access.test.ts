@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { befriend, request } from '../testing/golfer';
 import { addCourse, score } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
-import { addItem, DAYS, namesIn, startTrip, teeSheetOn } from './testing/trips';
+import { addItem, DAYS, namesIn, startTrip, teeSheetOn } from '../testing/trips';
 
 const server = useServer();
 const ROLES = ['stranger', 'friend', 'removed', 'invitee', 'member', 'organiser'];

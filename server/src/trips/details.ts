@@ -1,7 +1,7 @@
 import type { TripChange, TripInput } from '@golf/core/schemas/trip';
 import { MAX_TRIP_DAYS } from '@golf/core/trips/limits';
 import { dayAfter, daysBetween, tripClock } from '@golf/core/trips/localTime';
-import { and, eq, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, ne, notInArray, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { tripIdsOf } from '../access/conditions';
 import { users } from '../accounts/tables';
@@ -81,8 +81,13 @@ async function moveItinerary(edit: TripEdit, days: number): Promise<void> {
     .update(teeSheets)
     .set({ day: sql`${teeSheets.day} + ${days}::int` })
     .where(and(eq(teeSheets.tripId, trip.id), notInArray(teeSheets.id, fixedSheetIds)));
-  const played = started.map(({ day }) => day);
-  const uncountedDays = trip.uncountedDays.map((day) => (played.includes(day) ? day : dayAfter(day, days)));
+  const played = await tx
+    .select({ date: rounds.date })
+    .from(rounds)
+    .where(and(eq(rounds.tripId, trip.id), ne(rounds.status, 'draft')));
+  const uncountedDays = trip.uncountedDays.map((day) =>
+    played.some(({ date }) => date === day) ? day : dayAfter(day, days),
+  );
   await refreshDrafts(await updateTrip(edit, { uncountedDays }));
 }
 

@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { photo, upload } from '../testing/media/files';
 import { addCourse, cardOverPar, cell, PARS, playRound, score } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
-import { DAYS, startTrip, teeSheetOn } from './testing/trips';
+import { DAYS, startTrip, teeSheetOn } from '../testing/trips';
 
 const server = useServer();
 let ana, ben, course;

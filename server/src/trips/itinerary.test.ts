@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { addCourse, score } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
-import { addItem, DAYS, ST_ANDREWS, startTrip, teeSheetOn } from './testing/trips';
+import { addItem, DAYS, ST_ANDREWS, startTrip, teeSheetOn } from '../testing/trips';
 
 const server = useServer();
 const CRAIL = { placeName: 'Crail', lat: 56.26, lng: -2.63 };

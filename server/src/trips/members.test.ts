@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { befriend } from '../testing/golfer';
 import { addCourse, cardOverPar, playRound, score } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
-import { DAYS, namesIn, startTrip, teeSheetOn } from './testing/trips';
+import { DAYS, namesIn, startTrip, teeSheetOn } from '../testing/trips';
 
 const server = useServer();
 let ana, ben, course;

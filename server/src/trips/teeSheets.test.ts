@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { addCourse, cell, score } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
-import { addItem, DAYS, namesIn, startTrip, teeSheetOn } from './testing/trips';
+import { addItem, DAYS, namesIn, startTrip, teeSheetOn } from '../testing/trips';
 
 const server = useServer();
 const GROUPS = [
@@ -73,6 +73,7 @@ describe('saving groups', () => {
 
   it.each([
     [[['Ana'], ['Ana']], {}, 'groups.1.memberIds', /Ana is listed twice/],
+    [[GROUPS.flat()], {}, 'groups.0.memberIds', /at most 5/],
     [GROUPS, { firstTime: '23:55' }, 'firstTime', /after midnight/],
     [GROUPS, { teeSetId: randomUUID() }, 'teeSetId', /no such tee/],
     [
@@ -141,6 +142,7 @@ describe('no score is lost', () => {
     await start(cara, rounds[0]);
     await score(cara, rounds[0], [[3], [4], [5], [6]]);
     expect(cardOf(await again(rounds[0]))).toEqual(['Dev 7', 'Cara 4', 'Ivy null', 'Hal 6', 'Ben 3', 'Gus 5']);
+    await sheet.save([['Dev', 'Cara', 'Ivy', 'Hal', 'Ben', 'Gus'], ['Ana']], { intervalMinutes: 12 });
   });
 
   it('when its tee sheet was deleted meanwhile', async () => {

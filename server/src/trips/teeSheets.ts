@@ -1,7 +1,7 @@
 import { GAMES } from '@golf/core/games/registry';
 import type { TeeSet } from '@golf/core/schemas/course';
-import type { TeeSheetInput } from '@golf/core/schemas/tripItinerary';
-import { MAX_TEE_SHEETS } from '@golf/core/trips/limits';
+import type { GroupInput, TeeSheetInput } from '@golf/core/schemas/tripItinerary';
+import { MAX_GROUP_SIZE, MAX_TEE_SHEETS } from '@golf/core/trips/limits';
 import { slotTime } from '@golf/core/trips/localTime';
 import { and, eq, inArray } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -66,6 +66,16 @@ function requireStartedUnchanged(input: TeeSheetInput, saved: SheetRow, stops: S
   }
 }
 
+/** A started group is taken as it is, since its host may have added anyone on its scorecard. */
+function requireLineUps(groups: GroupInput[], startedIds: string[], members: Member[]): void {
+  const fieldOf = (at: number): string => `groups.${at}.memberIds`;
+  const waiting = groups.map(({ id, memberIds }) => (startedIds.includes(id) ? [] : memberIds));
+  const crowded = waiting.findIndex(({ length }) => length > MAX_GROUP_SIZE);
+  if (crowded !== -1) throw badInput(fieldOf(crowded), `A group holds at most ${MAX_GROUP_SIZE} players`);
+  const onCourse = new Set(groups.flatMap(({ id, memberIds }) => (startedIds.includes(id) ? memberIds : [])));
+  requirePlayers(members, [[...onCourse], ...waiting], (at) => (at === 0 ? 'groups' : fieldOf(at - 1)));
+}
+
 function timesOf({ groups, firstTime, intervalMinutes }: TeeSheetInput): string[] {
   return groups.map((group, at) => {
     if (groups.findIndex(({ id }) => id === group.id) !== at) throw badInput(`groups.${at}.id`, 'Two groups share it');
@@ -99,8 +109,8 @@ export async function saveTeeSheet(edit: TripEdit, id: string, input: TeeSheetIn
   const { groups, ...columns } = input;
   if (saved?.day !== input.day) requireTripDay(trip, input.day);
   if (saved) requireStartedUnchanged(input, saved, stops, members);
-  const lineUps = groups.map(({ memberIds }) => memberIds);
-  requirePlayers(members, lineUps, (at) => `groups.${at}.memberIds`);
+  const startedIds = stops.filter(hasStarted).map((stop) => stop.id);
+  requireLineUps(groups, startedIds, members);
   const times = timesOf(input);
   const venue = await venueOf(edit, input.courseId, saved, stops[0]);
   const sheet = { ...columns, id, tripId: trip.id, courseName: venue.name, tees: teesInUse(input, venue) };
@@ -113,7 +123,7 @@ export async function saveTeeSheet(edit: TripEdit, id: string, input: TeeSheetIn
 
   for (const [slot, group] of groups.entries()) {
     const item = items.find((candidate) => candidate.id === group.id);
-    const started = stops.some((stop) => stop.id === group.id && hasStarted(stop));
+    const started = startedIds.includes(group.id);
     const draft = drafts.get(item?.roundId ?? '');
     const players = group.memberIds.map((memberId) => members.find((member) => member.id === memberId)!);
     const roundId = started || draft ? item!.roundId : players.length > 0 ? randomUUID() : null;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Golfer } from '../../testing/golfer';
+import type { Golfer } from './golfer';
 
 export const ST_ANDREWS = { locationName: 'St Andrews', lat: 56.34, lng: -2.8 };
 export const DAYS = ['2099-05-01', '2099-05-02', '2099-05-03'];

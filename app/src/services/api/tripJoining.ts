@@ -1,0 +1,17 @@
+import type { JoinOffer, JoinRequest, MemberInput, Trip } from '@golf/core/schemas/trip';
+import { api } from './client';
+import { showTrip } from './trips';
+
+const linkPath = (token: string): string => `/trip-links/${encodeURIComponent(token)}`;
+
+export async function fetchJoinOffer(token: string, signal?: AbortSignal): Promise<JoinOffer> {
+  return (await api.get<JoinOffer>(linkPath(token), { signal })).data;
+}
+
+export function joinByLink(token: string, request: JoinRequest): Promise<Trip> {
+  return showTrip(api.post(linkPath(token), request));
+}
+
+export function addRoster(tripId: string, members: MemberInput[]): Promise<Trip> {
+  return showTrip(api.post(`/trips/${tripId}/roster`, { members }));
+}
