@@ -4,7 +4,8 @@ import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { albumKey, albumPath } from '@/services/photos/mediaQueries';
 import { inAlbumOrder, pendingShotOf, shotOf, type Shot } from '@/services/photos/shots';
-import { isIn, useUploads, type Album } from '@/stores/uploads';
+import { useSync } from '@/stores/sync';
+import { useUploads, type Album, type Upload } from '@/stores/uploads';
 import { usePagedQuery } from './usePagedQuery';
 
 export interface AlbumView {
@@ -13,8 +14,16 @@ export interface AlbumView {
   query: UseInfiniteQueryResult<MediaItem[]>;
 }
 
-export function usePendingShots(album: Album): Shot[] {
-  const uploads = useUploads(useShallow((state) => state.uploads.filter((upload) => isIn(album, upload))));
+/** What this device has yet to send to an album, which for a trip includes its rounds. */
+export function usePendingShots({ roundId, tripId }: Album): Shot[] {
+  const roundIds = useSync(
+    useShallow(({ rounds }) =>
+      roundId ? [roundId] : Object.keys(rounds).filter((id) => rounds[id]!.tripId === tripId),
+    ),
+  );
+  const belongs = ({ album }: Upload): boolean =>
+    album.roundId ? roundIds.includes(album.roundId) : album.tripId === tripId;
+  const uploads = useUploads(useShallow((state) => state.uploads.filter(belongs)));
   const uris = useUploads((state) => state.uris);
   return useMemo(() => uploads.map((upload) => pendingShotOf(upload, uris)), [uploads, uris]);
 }

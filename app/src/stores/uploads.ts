@@ -40,7 +40,3 @@ export const NO_UPLOADS: UploadsState = { uploads: [], uris: {}, sending: null }
 
 /** Only services/photos changes it. */
 export const useUploads = create<UploadsState>(() => NO_UPLOADS);
-
-export function isIn(album: Album, upload: Upload): boolean {
-  return upload.album.roundId === album.roundId && upload.album.tripId === album.tripId;
-}

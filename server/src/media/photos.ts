@@ -1,4 +1,5 @@
-import { MAX_PHOTO_PIXELS, PHOTO_LONG_EDGE } from '@golf/core/media/limits';
+import { MAX_PHOTO_PIXELS, PHOTO_LONG_EDGE, type Size } from '@golf/core/media/limits';
+import { writeFile } from 'node:fs/promises';
 import type { Sharp } from 'sharp';
 import { badInput, HttpError } from '../http/errors';
 import { tooLarge, type CleanFile } from './cleanFile';
@@ -6,12 +7,12 @@ import { tooLarge, type CleanFile } from './cleanFile';
 /** Sharp on a gallery tile of a three-times screen. */
 const THUMBNAIL_EDGE = 480;
 
-/** Runs `write` on the upright image. Sharp writes no metadata unless asked to, so the location goes. */
-async function withImage<Result>(
+/** Encodes the upright image as `shape` says. Sharp writes no metadata unless asked to, so the location goes. */
+async function encode(
   source: string,
   field: string,
-  write: (image: Sharp) => Promise<Result>,
-): Promise<Result> {
+  shape: (image: Sharp) => Sharp,
+): Promise<{ data: Buffer; info: Size }> {
   const { default: sharp } = await import('sharp');
   // The cache would hold deleted files open, and no file is read twice.
   sharp.cache(false);
@@ -22,24 +23,24 @@ async function withImage<Result>(
     if (width * height > MAX_PHOTO_PIXELS) {
       throw tooLarge(`A photo can be at most ${MAX_PHOTO_PIXELS / 1e6} megapixels.`);
     }
-    return await write(image.flatten({ background: 'white' }));
+    return await shape(image.flatten({ background: 'white' })).toBuffer({ resolveWithObject: true });
   } catch (error) {
     throw error instanceof HttpError ? error : badInput(field, 'This photo is damaged or incomplete.');
   }
 }
 
 export async function cleanPhoto(source: string, path: string): Promise<CleanFile> {
-  const { width, height } = await withImage(source, 'file', (image) =>
-    image
-      .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 85 })
-      .toFile(path),
+  const { data, info } = await encode(source, 'file', (image) =>
+    image.resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true }).jpeg({ quality: 85 }),
   );
+  await writeFile(path, data);
+  const { width, height } = info;
   return { kind: 'photo', path, extension: 'jpg', contentType: 'image/jpeg', width, height, durationSec: null };
 }
 
 export async function writeThumbnail(source: string, path: string): Promise<void> {
-  await withImage(source, 'poster', (image) =>
-    image.resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { withoutEnlargement: true }).jpeg({ quality: 72 }).toFile(path),
+  const { data } = await encode(source, 'poster', (image) =>
+    image.resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { withoutEnlargement: true }).jpeg({ quality: 72 }),
   );
+  await writeFile(path, data);
 }

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useAlbum } from '@/hooks/useAlbum';
-import { describeShot, imageSource } from '@/services/photos/shots';
+import { describeShot } from '@/services/photos/shots';
 import type { Album } from '@/stores/uploads';
 import { shared } from '@/styles/shared';
 import { brand, radius, spacing, useAppTheme } from '@/theme';
 import AddMediaButton from './AddMediaButton';
 import Fairway from './Fairway';
+import Picture from './Picture';
 
 interface MediaHeroProps {
   album: Album;
@@ -30,8 +30,8 @@ export default function MediaHero({ album, canAdd }: MediaHeroProps): ReactEleme
           onPress={() => navigation.navigate('MediaViewer', { mediaId: cover.id, ...album })}
           style={({ pressed }) => [StyleSheet.absoluteFill, pressed && shared.pressed]}
         >
-          <Image source={imageSource(cover.thumbnailUri!)} alt="" style={StyleSheet.absoluteFill} />
-          <Image source={imageSource(cover.uri!)} alt="" style={StyleSheet.absoluteFill} />
+          <Picture uri={cover.thumbnailUri!} />
+          <Picture uri={cover.uri!} />
         </Pressable>
       )}
       {canAdd && (

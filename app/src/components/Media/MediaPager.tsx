@@ -1,13 +1,13 @@
 import type { Size } from '@golf/core/media/limits';
-import { Image } from 'expo-image';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Icon } from 'react-native-paper';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import { describeShot, imageSource, type Shot } from '@/services/photos/shots';
+import { describeShot, type Shot } from '@/services/photos/shots';
 import { shared } from '@/styles/shared';
 import { brand, radius, useAppTheme } from '@/theme';
+import Picture from './Picture';
 import VideoPlayback from './VideoPlayback';
 
 interface MediaPagerProps {
@@ -53,18 +53,8 @@ export default function MediaPager({ shots, index, onIndexChange, onSwipeDown }:
       const full = page.kind === 'photo' ? page.uri : null;
       return (
         <View role="img" aria-label={describeShot(page)} style={sizeOn(stage!, page)}>
-          {page.item && page.thumbnailUri && (
-            <Image source={imageSource(page.thumbnailUri)} alt="" style={StyleSheet.absoluteFill} />
-          )}
-          {full && (
-            <Image
-              source={imageSource(full)}
-              alt=""
-              contentFit="contain"
-              allowDownscaling={false}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+          {page.item && page.thumbnailUri && <Picture uri={page.thumbnailUri} />}
+          {full && <Picture uri={full} contentFit="contain" allowDownscaling={false} />}
         </View>
       );
     },

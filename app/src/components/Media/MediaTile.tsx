@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { describeShot, imageSource, type Shot } from '@/services/photos/shots';
+import { describeShot, type Shot } from '@/services/photos/shots';
 import type { Album } from '@/stores/uploads';
 import { shared } from '@/styles/shared';
 import { radius, spacing, useAppTheme } from '@/theme';
 import { formatDuration } from '@/utils/dates';
+import Picture from './Picture';
 import UploadBadge from './UploadBadge';
 
 interface MediaTileProps {
@@ -46,7 +46,7 @@ export default function MediaTile({ shot, album, more, onOpen, style }: MediaTil
       ]}
     >
       <Icon source={shot.kind === 'video' ? 'video-outline' : 'image-outline'} size={28} color={colors.outline} />
-      {thumbnailUri && <Image source={imageSource(thumbnailUri)} alt="" style={StyleSheet.absoluteFill} />}
+      {thumbnailUri && <Picture uri={thumbnailUri} />}
       {shot.kind === 'video' && (
         <View style={[styles.length, scrim]}>
           <Icon source="play" size={14} color={colors.onPhoto} />

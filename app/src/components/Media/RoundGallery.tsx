@@ -7,11 +7,12 @@ import Notice from '@/components/common/Notice';
 import { useAlbum } from '@/hooks/useAlbum';
 import { useOnline } from '@/hooks/useOnline';
 import { hasStatus } from '@/services/api/client';
-import { groupShots } from '@/services/photos/shots';
+import { groupShots, type Shot } from '@/services/photos/shots';
 import { shared } from '@/styles/shared';
+import { spacing } from '@/theme';
 import AddMediaButton from './AddMediaButton';
 import FailedUploads from './FailedUploads';
-import TileRow, { inRows, TILE_GAP } from './TileRow';
+import TileRow, { COLUMNS, inRows, TILE_GAP } from './TileRow';
 
 interface RoundGalleryProps {
   roundId: string;
@@ -23,6 +24,26 @@ export default function RoundGallery({ roundId, canAdd }: RoundGalleryProps): Re
   const album = { roundId };
   const { shots, query } = useAlbum(album);
   const online = useOnline();
+
+  /** Most holes have a photo or two, so holes share a line where they fit. */
+  function holeGroup({ key: hole, shots: ofHole }: { key: number | null; shots: Shot[] }): ReactElement {
+    const [title, columns] = [hole ? `Hole ${hole}` : 'Other', Math.min(COLUMNS, ofHole.length)];
+    return (
+      <View
+        key={title}
+        role="group"
+        aria-label={title}
+        style={[styles.hole, { width: `${(99.9 * columns) / COLUMNS}%` }]}
+      >
+        <Text role="heading" aria-level={3} variant="titleSmall" numberOfLines={1} style={shared.bold}>
+          {title}
+        </Text>
+        {inRows(ofHole).map((row) => (
+          <TileRow key={row[0]!.id} shots={row} album={album} columns={columns} />
+        ))}
+      </View>
+    );
+  }
 
   function state(): ReactElement | null {
     // The server has not heard of a round that was started offline, and it has no media there.
@@ -39,20 +60,14 @@ export default function RoundGallery({ roundId, canAdd }: RoundGalleryProps): Re
   return (
     <View style={shared.stack}>
       <FailedUploads album={album} />
-      {groupShots(shots, ({ hole }) => (hole ? `Hole ${hole}` : 'Around the round')).map((group) => (
-        <View key={group.key} role="group" aria-label={group.key} style={styles.hole}>
-          <Text role="heading" aria-level={3} variant="titleSmall" style={shared.bold}>
-            {group.key}
-          </Text>
-          {inRows(group.shots).map((row) => (
-            <TileRow key={row[0]!.id} shots={row} album={album} />
-          ))}
-        </View>
-      ))}
+      {shots.length > 0 && <View style={styles.holes}>{groupShots(shots, ({ hole }) => hole).map(holeGroup)}</View>}
       {state()}
       {canAdd && <AddMediaButton album={album} worded />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ hole: { gap: TILE_GAP } });
+const styles = StyleSheet.create({
+  holes: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -TILE_GAP / 2 },
+  hole: { gap: TILE_GAP, paddingHorizontal: TILE_GAP / 2 },
+});

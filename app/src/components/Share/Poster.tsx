@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import Mark from '@/components/common/Mark';
 import Fairway from '@/components/Media/Fairway';
 import { shared } from '@/styles/shared';
 import { brand, lightTheme } from '@/theme';
+import PosterPhoto, { type PosterPhotoProps } from './PosterPhoto';
 import PosterText from './PosterText';
 import { POSTER_WIDTH, units } from './posterUnits';
 
@@ -17,31 +18,15 @@ export interface PosterContent {
 }
 
 interface PosterProps extends PosterContent {
-  photoUri: string | null;
-  onPhotoLoad: () => void;
-  onPhotoError: () => void;
+  photo: PosterPhotoProps | null;
 }
 
-/** The frame of a shared image. Its photo is React Native's `Image`, whose cropping a browser's capture keeps. */
-export default function Poster({
-  title,
-  subtitle,
-  headline,
-  children,
-  photoUri,
-  onPhotoLoad,
-  onPhotoError,
-}: PosterProps): ReactElement {
+/** The frame of a shared image. */
+export default function Poster({ title, subtitle, headline, children, photo }: PosterProps): ReactElement {
   return (
     <View style={styles.poster}>
-      {photoUri ? (
-        <Image
-          source={{ uri: photoUri }}
-          fadeDuration={0}
-          onLoad={onPhotoLoad}
-          onError={onPhotoError}
-          style={styles.photo}
-        />
+      {photo ? (
+        <PosterPhoto key={photo.uri} {...photo} />
       ) : (
         <View style={styles.drawing}>
           <Fairway sky={brand.paleGreen} />
@@ -78,7 +63,6 @@ const row = { flexDirection: 'row', alignItems: 'center' } as const;
 
 const styles = StyleSheet.create({
   poster: { width: units(POSTER_WIDTH), backgroundColor: lightTheme.colors.background },
-  photo: { height: units(210) },
   drawing: { height: units(120), marginBottom: -1 },
   heading: {
     gap: units(2),

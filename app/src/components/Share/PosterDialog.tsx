@@ -114,11 +114,16 @@ export default function PosterDialog({
           onLayout={({ nativeEvent: { layout } }) => setAspectRatio(layout.width / layout.height)}
         >
           <Poster
-            key={photoUri}
             {...content}
-            photoUri={photoUri}
-            onPhotoLoad={() => settle(photoUri!, 'loaded')}
-            onPhotoError={() => settle(photoUri!, 'failed')}
+            photo={
+              photoUri
+                ? {
+                    uri: photoUri,
+                    onShown: () => settle(photoUri, 'loaded'),
+                    onError: () => settle(photoUri, 'failed'),
+                  }
+                : null
+            }
           />
         </View>
       </View>

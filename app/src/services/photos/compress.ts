@@ -2,6 +2,8 @@ import { fitWithin, PHOTO_LONG_EDGE } from '@golf/core/media/limits';
 import { isRunningInExpoGo } from 'expo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+type Compressor = typeof import('react-native-compressor');
+
 /** 720p, at which a minute is about 15 MB. The compressor's own default is 640. */
 const VIDEO_LONG_EDGE = 1280;
 
@@ -30,8 +32,7 @@ export async function compressVideo(uri: string): Promise<CompressedVideo> {
   // Expo Go lacks the compressor's native half, and importing it there throws.
   if (isRunningInExpoGo()) return { uri: null, posterUri: null };
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { createVideoThumbnail, Video } =
-    require('react-native-compressor') as typeof import('react-native-compressor');
+  const { createVideoThumbnail, Video }: Compressor = require('react-native-compressor');
   // A video that this phone's encoder cannot take is still worth sending as it is.
   const smaller = await Video.compress(uri, { maxSize: VIDEO_LONG_EDGE }).then(fileUri, () => uri);
   const poster = await createVideoThumbnail(smaller).catch(() => null);

@@ -1,6 +1,4 @@
 import type { MediaItem, MediaKind } from '@golf/core/schemas/media';
-import type { ImageSource } from 'expo-image';
-import { Platform } from 'react-native';
 import { absoluteUrl } from '@/services/api/client';
 import type { Album, Upload } from '@/stores/uploads';
 
@@ -53,9 +51,4 @@ export function groupShots<Key>(shots: Shot[], keyOf: (shot: Shot) => Key): { ke
 /** "Photo by Ana, hole 7". */
 export function describeShot({ kind, hole, item }: Shot): string {
   return `${kind === 'photo' ? 'Photo' : 'Video'} by ${item?.ownerName ?? 'you'}${hole ? `, hole ${hole}` : ''}`;
-}
-
-/** A phone caches by the path alone, so a photo outlives its signature and still shows with no signal. */
-export function imageSource(uri: string): ImageSource {
-  return Platform.OS === 'web' ? { uri } : { uri, cacheKey: uri.split('?')[0] };
 }

@@ -2,6 +2,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { api, ApiError, hasStatus } from '@/services/api/client';
 import { entriesOf } from '@/services/sync/writes';
+import { showError } from '@/services/toast';
 import { useSession } from '@/stores/session';
 import { useSync } from '@/stores/sync';
 import { useUploads, type Upload } from '@/stores/uploads';
@@ -61,7 +62,12 @@ async function afterFailure(upload: Upload, error: ApiError): Promise<void> {
   const refused = status >= 400 && status < 500 && status !== 408;
   const delayMs = refused ? undefined : RETRY_DELAYS_MS[failures];
   if (delayMs) rest(id, delayMs);
-  await changeUpload(id, { failures: failures + 1, problem: delayMs ? null : problemOf(error) });
+  await (delayMs ? changeUpload(id, { failures: failures + 1 }) : giveUp(upload, problemOf(error)));
+}
+
+/** The golfer has usually moved on to another screen by now, so they are told. */
+async function giveUp({ id, kind }: Upload, problem: string): Promise<void> {
+  if (await changeUpload(id, { problem })) showError(`A ${kind} was not sent. ${problem}`);
 }
 
 function problemOf(error: ApiError): string {
@@ -95,7 +101,7 @@ function compressNext(waiting: Upload[]): void {
   if (!next || compressing) return;
   compressing = true;
   void compressUpload(next)
-    .catch(() => changeUpload(next.id, { problem: `This ${next.kind} could not be prepared. It may be damaged.` }))
+    .catch(() => giveUp(next, 'It could not be prepared, and may be damaged.'))
     .finally(() => {
       compressing = false;
       advance();
