@@ -1,0 +1,14 @@
+import type { Person, Relation } from '@golf/core/schemas/friend';
+
+const RELATIONS: Record<Relation, string | null> = {
+  self: 'You',
+  none: null,
+  sent: 'Request sent',
+  received: 'Wants to be your friend',
+  friends: 'Friend',
+};
+
+/** "Friend · IE". The country helps to tell namesakes apart. */
+export function describePerson({ relation, country }: Person): string {
+  return [RELATIONS[relation], country].filter(Boolean).join(' · ');
+}
