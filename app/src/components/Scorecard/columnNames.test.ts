@@ -5,7 +5,7 @@ test('a name is shortened only as far as its column needs', () => {
 });
 
 test('players whose short names match can still be told apart', () => {
-  expect(columnNames(['Sam Whitaker', 'Sam Brightwell', 'Sue Wellington', '🏌 Bo'], 34)).toEqual([
+  expect(columnNames(['Sam Whitaker', 'Sam Brightwell', 'Susan Wellington', '🏌 Bo'], 34)).toEqual([
     'SW1',
     'SB',
     'SW2',
