@@ -1,5 +1,5 @@
 import { MAX_VIDEO_PIXELS, MEGABYTE, videoLengthProblem } from '@golf/core/media/limits';
-import type { Input, InputTrack } from 'mediabunny';
+import type { Input, InputTrack, Output } from 'mediabunny';
 import { badInput, HttpError } from '../http/errors';
 import { tooLarge, type CleanFile } from './cleanFile';
 
@@ -34,6 +34,7 @@ export async function cleanVideo(source: string, path: string): Promise<CleanFil
     source: new bunny.FilePathSource(source, { maxCacheSize: 2 * MEGABYTE }),
     formats: [bunny.MP4, bunny.QTFF, bunny.WEBM],
   });
+  let output: Output | undefined;
   try {
     const [picture, sound] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
     if (!picture) throw badInput('file', 'This video has no picture. It may be incomplete.');
@@ -44,9 +45,10 @@ export async function cleanVideo(source: string, path: string): Promise<CleanFil
 
     const isWebm = (await input.getFormat()) === bunny.WEBM;
     const format = isWebm ? new bunny.WebMOutputFormat() : new bunny.Mp4OutputFormat({ fastStart: false });
+    output = new bunny.Output({ format, target: new bunny.FilePathTarget(path, { chunkSize: MEGABYTE }) });
     const conversion = await bunny.Conversion.init({
       input,
-      output: new bunny.Output({ format, target: new bunny.FilePathTarget(path, { chunkSize: MEGABYTE }) }),
+      output,
       tracks: 'primary',
       tags: {},
       copy: { mode: 'forced', shiftTolerance: Infinity },
@@ -58,6 +60,7 @@ export async function cleanVideo(source: string, path: string): Promise<CleanFil
     const extension = isWebm ? 'webm' : 'mp4';
     return { kind: 'video', path, extension, contentType: format.mimeType, width, height, durationSec };
   } catch (error) {
+    await output?.cancel();
     // A system error, such as a full disk, is the server's fault and worth a retry.
     throw error instanceof HttpError || 'syscall' in Object(error) ? error : badInput('file', DAMAGED);
   } finally {
