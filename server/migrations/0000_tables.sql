@@ -32,16 +32,32 @@ CREATE TABLE "activities" (
 	"visibility" text DEFAULT 'private' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue_state" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"sources" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "course_records" (
+	"key" text PRIMARY KEY NOT NULL,
+	"course_id" uuid NOT NULL,
+	"record" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "courses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"town" text,
+	"nearest_town" text,
+	"region" text,
 	"country" text NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
 	"holes" integer NOT NULL,
 	"source" text NOT NULL,
-	"owner_id" uuid
+	"owner_id" uuid,
+	"known_pars" jsonb,
+	"listed" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "favourite_courses" (
@@ -342,6 +358,7 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_organiser_id_users_id_fk" FOREIGN KEY 
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "activities_user_id_started_at_id_index" ON "activities" USING btree ("user_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "courses_owner_id_index" ON "courses" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "courses_source_index" ON "courses" USING btree ("source");--> statement-breakpoint
 CREATE INDEX "tee_sets_course_id_index" ON "tee_sets" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "tee_sets_owner_id_index" ON "tee_sets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint

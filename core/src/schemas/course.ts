@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { country, id, latitude, longitude, text, wholeNumber } from './common';
+import { country, date, id, latitude, longitude, pageQuery, text, wholeNumber } from './common';
+import { checkBothOrNeither, nearQuery } from './place';
 
 export const teeSet = z.object({
   id,
@@ -48,6 +49,7 @@ export const course = z.object({
   id,
   name: z.string(),
   town: z.string().nullable(),
+  region: z.string().nullable(),
   country: z.string(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -61,26 +63,42 @@ export const courseTee = teeSet.extend({
 });
 export type CourseTee = z.infer<typeof courseTee>;
 
-export const courseDetail = course.extend({ teeSets: z.array(courseTee), favourite: z.boolean() });
+export const courseDetail = course.extend({
+  teeSets: z.array(courseTee),
+  favourite: z.boolean(),
+  mine: z.boolean().describe('The viewer added this course, and may change its name and place'),
+  knownPars: z.array(z.int().nullable()).nullable().describe('The pars of a catalogue card that has gaps'),
+});
 export type CourseDetail = z.infer<typeof courseDetail>;
+
+export const courseQuery = z
+  .object({ q: text(0, 120).default(''), ...nearQuery.shape, ...pageQuery.shape })
+  .superRefine(checkBothOrNeither);
+export type CourseQuery = z.infer<typeof courseQuery>;
+
+export const foundCourse = courseDetail.extend({ distanceKm: z.number().nullable() });
+export type FoundCourse = z.infer<typeof foundCourse>;
+
+export const playedCourse = courseDetail.extend({ roundCount: z.int(), lastPlayed: date });
+export type PlayedCourse = z.infer<typeof playedCourse>;
 
 export const MAX_TEES = 20;
 
-export const courseInput = z
-  .object({
-    id,
-    name: text(1, 120),
-    town: text(1, 80).nullish(),
-    country,
-    lat: latitude.nullish(),
-    lng: longitude.nullish(),
-    holes: z.literal([9, 18], 'Must be 9 or 18'),
-    teeSets: z.array(teeSetInput).max(MAX_TEES).default([]),
-  })
+const courseFields = z.object({
+  name: text(1, 120),
+  town: text(1, 80).nullish(),
+  country,
+  lat: latitude.nullish(),
+  lng: longitude.nullish(),
+});
+
+export const courseChange = courseFields.superRefine(checkBothOrNeither);
+export type CourseChange = z.infer<typeof courseChange>;
+
+export const courseInput = courseFields
+  .extend({ id, holes: z.literal([9, 18], 'Must be 9 or 18'), teeSets: z.array(teeSetInput).max(MAX_TEES).default([]) })
   .superRefine((input, context) => {
-    if ((input.lat == null) !== (input.lng == null)) {
-      context.addIssue({ code: 'custom', path: [input.lat == null ? 'lat' : 'lng'], message: 'Give both lat and lng' });
-    }
+    checkBothOrNeither(input, context);
     input.teeSets.forEach((tee, at) => {
       if (tee.pars.length > input.holes) {
         const message = `Has ${tee.pars.length} pars, but the course has ${input.holes} holes`;

@@ -39,7 +39,9 @@ export async function readCourses(db: Db, userId: string, courseIds: string[]): 
   return rows
     .map(({ course, favourite }) => ({
       ...course,
+      town: course.town ?? course.nearestTown,
       favourite,
+      mine: course.ownerId === userId,
       teeSets: offered.filter((tee) => tee.courseId === course.id),
     }))
     .sort((a, b) => courseIds.indexOf(a.id) - courseIds.indexOf(b.id));

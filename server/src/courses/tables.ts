@@ -1,6 +1,7 @@
-import { doublePrecision, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { createdAt } from '../database/columns';
+import type { CourseRecord } from './import/record';
 
 /** The `source` of a course or tee that a golfer typed in. Such rows are not part of the shared catalogue. */
 export const GOLFER_SOURCE = 'golfer';
@@ -11,14 +12,20 @@ export const courses = pgTable(
     id: uuid().primaryKey(),
     name: text().notNull(),
     town: text(),
+    /** Search matches this too, since many imported courses have a bare name and no town, or a hamlet's. */
+    nearestTown: text(),
+    region: text(),
     country: text().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     holes: integer().$type<9 | 18>().notNull(),
     source: text().notNull(),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    knownPars: jsonb().$type<(number | null)[]>(),
+    /** Search leaves out a course that its source withdrew. It stays for the rounds and trips that name it. */
+    listed: boolean().notNull().default(true),
   },
-  (table) => [index().on(table.ownerId)],
+  (table) => [index().on(table.ownerId), index().on(table.source)],
 );
 
 const ofCourse = () =>
@@ -56,3 +63,17 @@ export const favouriteCourses = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.courseId] })],
 );
+
+/** What the imported files have said of each course. The catalogue's rows are worked out from these. */
+export const courseRecords = pgTable('course_records', {
+  key: text().primaryKey(),
+  courseId: uuid().notNull(),
+  record: jsonb().$type<CourseRecord>().notNull(),
+});
+
+/** One row, whose version tells every server that its copy of the catalogue is out of date. */
+export const catalogueState = pgTable('catalogue_state', {
+  id: integer().primaryKey().default(1),
+  version: integer().notNull().default(1),
+  sources: text().array().notNull().default([]),
+});

@@ -1,12 +1,18 @@
-import { MAX_TEES, type courseInput, type CourseTee, type TeeSetChange } from '@golf/core/schemas/course';
+import {
+  MAX_TEES,
+  type CourseChange,
+  type courseInput,
+  type CourseTee,
+  type TeeSetChange,
+} from '@golf/core/schemas/course';
 import { and, eq, ne } from 'drizzle-orm';
 import { v5 as derivedId } from 'uuid';
 import type { z } from 'zod';
 import { teeVisibleTo } from '../access/conditions';
 import type { Db } from '../database/database';
-import { badInput, conflict, notFound } from '../http/errors';
+import { badInput, conflict, forbidden, notFound } from '../http/errors';
 import { requireCourse } from './read';
-import { courses, GOLFER_SOURCE, teeSets } from './tables';
+import { courses, favouriteCourses, GOLFER_SOURCE, teeSets } from './tables';
 
 export async function addCourse(db: Db, ownerId: string, input: z.infer<typeof courseInput>): Promise<void> {
   const { teeSets: tees, ...course } = input;
@@ -24,6 +30,28 @@ export async function addCourse(db: Db, ownerId: string, input: z.infer<typeof c
       await tx.insert(teeSets).values(tees.map((tee) => ({ ...tee, ...ownership, courseId: course.id })));
     }
   });
+}
+
+/** Rounds keep their own copy of the name, so none of them changes. */
+export async function changeCourse(db: Db, userId: string, courseId: string, change: CourseChange): Promise<void> {
+  const { ownerId } = await requireCourse(db, userId, courseId);
+  if (ownerId !== userId) throw forbidden('Only the golfer who added a course can change it');
+  const { town = null, lat = null, lng = null } = change;
+  await db
+    .update(courses)
+    .set({ ...change, town, lat, lng })
+    .where(eq(courses.id, courseId));
+}
+
+export async function addFavourite(db: Db, userId: string, courseId: string): Promise<void> {
+  await requireCourse(db, userId, courseId);
+  await db.insert(favouriteCourses).values({ userId, courseId }).onConflictDoNothing();
+}
+
+export async function removeFavourite(db: Db, userId: string, courseId: string): Promise<void> {
+  await db
+    .delete(favouriteCourses)
+    .where(and(eq(favouriteCourses.userId, userId), eq(favouriteCourses.courseId, courseId)));
 }
 
 /** Adds or changes the user's own tee. Saving a tee that is not theirs leaves it alone, and gives them a copy. */
