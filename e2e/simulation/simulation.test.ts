@@ -18,28 +18,48 @@ vi.mock('@golf/core/sync/stamps', async (original) => {
 const server = useServer();
 afterEach(() => void Object.assign(broken, { phoneMerge: false, stamps: false }));
 
-async function playSeeds(count) {
-  const group = await gatherGroup(server);
+const range = (count) => Array.from({ length: count }, (_, at) => at + 1);
+/** `npm run simulate` plays 1,000 seeds. SEED=n plays that one alone. */
+const SEEDS = process.env.SEED ? [Number(process.env.SEED)] : range(import.meta.env.MODE === 'thorough' ? 1000 : 20);
+
+async function playSeeds(seeds, groupsAtOnce = 1) {
+  const waiting = [...seeds];
   const fates = [];
-  for (let seed = 1; seed <= count; seed++) fates.push(await simulate(group, seed));
+  async function play() {
+    const group = await gatherGroup(server);
+    for (let seed = waiting.shift(); seed; seed = waiting.shift()) {
+      try {
+        fates.push(await simulate(group, seed));
+      } catch (error) {
+        waiting.length = 0;
+        throw new Error(`Seed ${seed}: ${error.message}`, { cause: error });
+      }
+    }
+  }
+  await Promise.all(range(groupsAtOnce).map(play));
   return fates;
 }
 
-test('on a bad network every card ends equal, and no tap is lost', async () => {
-  const fates = await playSeeds(20);
-  for (const fate of ['onCard', 'superseded', 'refused'])
-    expect(
-      fates.some((counts) => counts[fate] > 0),
-      fate,
-    ).toBe(true);
-});
+test(
+  `on a bad network every card ends equal and no tap is lost, in ${SEEDS.length} rounds`,
+  { timeout: 7_200_000 },
+  async () => {
+    const fates = await playSeeds(SEEDS, 4);
+    if (process.env.SEED) return expect(fates).toHaveLength(1);
+    for (const fate of ['onCard', 'superseded', 'refused'])
+      expect(
+        fates.some((counts) => counts[fate] > 0),
+        fate,
+      ).toBe(true);
+  },
+);
 
 test('the simulation fails when a phone keeps whatever it heard last', async () => {
   broken.phoneMerge = true;
-  await expect(playSeeds(100)).rejects.toThrow("card differs from the server's");
+  await expect(playSeeds(range(100))).rejects.toThrow("card differs from the server's");
 });
 
 test('the simulation fails when the last write to arrive wins', async () => {
   broken.stamps = true;
-  await expect(playSeeds(100)).rejects.toThrow(/latest write|card differs/);
+  await expect(playSeeds(range(100))).rejects.toThrow(/latest write|card differs/);
 });

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { Engine } from '../../app/src/services/sync/engine';
 import type { Golfer } from '../../server/src/testing/golfer';
 import { callServer, launchApp, memoryStorage, noSignal } from './phone';
@@ -37,7 +38,9 @@ export async function createWorld(golfers: Golfer[], dice: Dice) {
       (error) => ({ error }),
     );
     if (request.method === 'GET') return answer;
-    await listener.flush();
+    // The pong comes after every event that the request caused.
+    listener.socket.ping();
+    await once(listener.socket, 'pong');
     for (const event of listener.events.splice(0).filter(({ roundId }) => roundId)) {
       for (const other of world.phones.filter(({ signal }) => signal)) {
         const { socket } = other;
