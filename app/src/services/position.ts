@@ -1,5 +1,6 @@
 import type { Point } from '@golf/core/schemas/place';
 import * as Location from 'expo-location';
+import { askForLocation, readLocationAccess } from './gps/permission';
 
 export type Position =
   | { status: 'found'; point: Point }
@@ -11,14 +12,10 @@ const FRESH_FOR_MS = 60_000;
 
 /** Where the phone is. It shows the system's question only with `ask`. */
 export async function readPosition({ ask }: { ask: boolean }): Promise<Position> {
+  const access = await (ask ? askForLocation() : readLocationAccess());
+  if (access !== 'granted') return { status: access === 'denied' ? 'denied' : 'unasked', point: null };
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    const permission = await (ask
-      ? Location.requestForegroundPermissionsAsync()
-      : Location.getForegroundPermissionsAsync());
-    if (permission.status !== 'granted') {
-      return { status: permission.status === 'denied' ? 'denied' : 'unasked', point: null };
-    }
     // A browser reads `maximumAge`, without which it may answer with yesterday's position.
     const options = { accuracy: Location.Accuracy.Balanced, maximumAge: FRESH_FOR_MS };
     const { coords } = await Promise.race([

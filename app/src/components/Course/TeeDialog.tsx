@@ -12,7 +12,7 @@ interface TeeDialogProps {
   course: CourseDetail;
   /** The tee to edit. Without one it adds a tee. */
   tee?: TeeSet;
-  onSaved: (tee: TeeSet, course: CourseDetail) => void;
+  onSaved?: (tee: TeeSet, course: CourseDetail) => void;
   /** Called after a save too. */
   onDismiss: () => void;
 }
@@ -28,7 +28,7 @@ export default function TeeDialog({ course, tee, onSaved, onDismiss }: TeeDialog
         throw new Error(`You can add at most ${MAX_TEES} tees to a course. Edit one of them instead.`);
       }
       const saved = saveTee(course, card, tee);
-      onSaved(saved.tee, saved.course);
+      onSaved?.(saved.tee, saved.course);
       onDismiss();
     },
   });
