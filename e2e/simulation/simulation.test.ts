@@ -20,7 +20,9 @@ afterEach(() => void Object.assign(broken, { phoneMerge: false, stamps: false })
 
 const range = (count) => Array.from({ length: count }, (_, at) => at + 1);
 /** `npm run simulate` plays 1,000 seeds. SEED=n plays that one alone. */
-const SEEDS = process.env.SEED ? [Number(process.env.SEED)] : range(import.meta.env.MODE === 'thorough' ? 1000 : 20);
+const SEEDS = process.env.SEED
+  ? [Number(process.env.SEED)]
+  : range(process.env.npm_lifecycle_event === 'simulate' ? 1000 : 20);
 
 async function playSeeds(seeds, groupsAtOnce = 1) {
   const waiting = [...seeds];
