@@ -18,7 +18,7 @@ const SHORT_FORMS = new Map([
 
 /** Words that most courses have in their names, and that golfers leave out or get wrong. */
 const COMMON_WORDS = new Set(
-  'the at of and de golf club golfclub course links country resort gc cc g c no number'.split(' '),
+  'the at of and de golf club golfclub course links country resort municipal real gc cc g c no number'.split(' '),
 );
 const SHORTEST_WORD_WITH_A_TYPO = 4;
 const LONGEST_WORD_WITH_A_TYPO = 24;
@@ -74,33 +74,71 @@ function withOneTypo(word: string): RegExp {
   return new RegExp(` (?:${forms.join('|')})`, 'u');
 }
 
-type Test = (entry: Searchable) => boolean;
+interface WordTest {
+  passes: (entry: Searchable) => boolean;
+  /** An entry that passes holds at least one of these. */
+  clues: string[];
+}
 
-function exactly(word: string): Test {
+function exactly(word: string): WordTest {
   // The 1 of "No. 1" is not the start of "No. 10".
   const start = /^\d+$/.test(word) ? ` ${word} ` : ` ${word}`;
   const whole = ` ${shortForm(word)} `;
-  return ({ text, area }) => text.includes(start) || text.includes(whole) || area.includes(whole);
+  return {
+    passes: ({ text, area }) => text.includes(start) || text.includes(whole) || area.includes(whole),
+    clues: whole.startsWith(start) ? [start] : [start, whole],
+  };
 }
 
-function nearly(word: string): Test {
-  if (word.length < SHORTEST_WORD_WITH_A_TYPO || word.length > LONGEST_WORD_WITH_A_TYPO) return exactly(word);
-  const [isExact, pattern] = [exactly(word), withOneTypo(word)];
-  return (entry) => pattern.test(entry.text) || isExact(entry);
+function nearly(word: string): WordTest {
+  const exact = exactly(word);
+  if (word.length < SHORTEST_WORD_WITH_A_TYPO || word.length > LONGEST_WORD_WITH_A_TYPO) return exact;
+  const pattern = withOneTypo(word);
+  // One typo leaves a half of the word whole, unless it swaps the two letters where the halves meet.
+  const [front, back] = [word.slice(0, word.length >> 1), word.slice(word.length >> 1)];
+  return {
+    passes: (entry) => pattern.test(entry.text) || exact.passes(entry),
+    clues: [` ${front}`, back, `${front.at(-1)}${back.slice(1)}`, ...exact.clues],
+  };
+}
+
+/** Gives the entries that hold any of the clues, in order. It may give others too. */
+export type Shortlist<Entry> = (clues: string[]) => readonly Entry[];
+
+/** Lays many entries out in one string, which is many times quicker to scan than they are one by one. */
+export function shortlistOf<Entry extends Searchable>(entries: readonly Entry[]): Shortlist<Entry> {
+  const lines = entries.map(({ text, area }) => text + area);
+  const all = lines.join('');
+  let length = 0;
+  const ends = Uint32Array.from(lines, (line) => (length += line.length));
+  return (clues) => {
+    const holdsClue = new Uint8Array(entries.length);
+    for (const clue of clues) {
+      let line = 0;
+      for (let at = all.indexOf(clue); at >= 0 && line < ends.length; at = all.indexOf(clue, ends[line++])) {
+        while (line < ends.length && ends[line]! <= at) line++;
+        holdsClue[line] = 1;
+      }
+    }
+    return entries.filter((_, at) => holdsClue[at]);
+  };
 }
 
 /**
  * The entries that hold every word of the query in any order, in the order given. Only if there are none does it
  * overlook common words such as "golf club", and only if there are still none, a typo in each word.
  */
-export function search<Entry extends Searchable>(entries: readonly Entry[], query: string): Entry[] {
-  const words = wordsOf(query).slice(0, MOST_WORDS);
-  if (words.length === 0) return query.trim() ? [] : [...entries];
-  const telling = words.filter((word) => !COMMON_WORDS.has(word));
-  const readings =
-    telling.length > 0 ? [words.map(exactly), telling.map(exactly), telling.map(nearly)] : [words.map(exactly)];
-  for (const tests of readings) {
-    const found = entries.filter((entry) => tests.every((test) => test(entry)));
+export function search<Entry extends Searchable>(entries: readonly Entry[] | Shortlist<Entry>, query: string): Entry[] {
+  // The word that rules out the most comes first.
+  const all = wordsOf(query)
+    .slice(0, MOST_WORDS)
+    .sort((a, b) => b.length - a.length);
+  const telling = all.filter((word) => !COMMON_WORDS.has(word));
+  const common = all.filter((word) => COMMON_WORDS.has(word));
+  for (const tests of [[...telling, ...common].map(exactly), telling.map(exactly), telling.map(nearly)]) {
+    if (!tests[0]) break;
+    const candidates = typeof entries === 'function' ? entries(tests[0].clues) : entries;
+    const found = candidates.filter((entry) => tests.every(({ passes }) => passes(entry)));
     if (found.length > 0) return found;
   }
   return [];

@@ -1,6 +1,6 @@
 /** Each server searches its own copy of the catalogue in memory, and reloads it when the database's version moves. */
 import { countryName } from '../places/countryName';
-import { searchText, type Searchable } from '@golf/core/courses/search';
+import { searchText, shortlistOf, type Searchable, type Shortlist } from '@golf/core/courses/search';
 import type { Credit } from '@golf/core/schemas/place';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { setImmediate as otherWork } from 'node:timers/promises';
@@ -45,7 +45,13 @@ function entryOf({ id, name, town, nearestTown, region, country, lat, lng }: Row
   };
 }
 
-async function load(db: Db): Promise<CourseEntry[]> {
+export interface Catalogue {
+  /** In name order. */
+  entries: CourseEntry[];
+  shortlist: Shortlist<CourseEntry>;
+}
+
+async function load(db: Db): Promise<Catalogue> {
   const entries: CourseEntry[] = [];
   for (;;) {
     const last = entries.at(-1);
@@ -57,21 +63,23 @@ async function load(db: Db): Promise<CourseEntry[]> {
       .limit(ROWS_AT_A_TIME);
     entries.push(...rows.map(entryOf));
     await otherWork();
-    if (rows.length < ROWS_AT_A_TIME) return entries.sort(byName);
+    if (rows.length < ROWS_AT_A_TIME) break;
   }
+  entries.sort(byName);
+  await otherWork();
+  return { entries, shortlist: shortlistOf(entries) };
 }
 
-const copies = new WeakMap<Db, { version: number; entries: Promise<CourseEntry[]> }>();
+const copies = new WeakMap<Db, { version: number; catalogue: Promise<Catalogue> }>();
 
-/** The shared catalogue, in name order. */
-export async function catalogueEntries(db: Db): Promise<CourseEntry[]> {
+export async function currentCatalogue(db: Db): Promise<Catalogue> {
   const [{ version } = { version: 0 }] = await db.select({ version: catalogueState.version }).from(catalogueState);
   const held = copies.get(db);
-  if (held?.version === version) return held.entries;
-  const entries = load(db);
-  copies.set(db, { version, entries });
-  entries.catch(() => copies.delete(db));
-  return entries;
+  if (held?.version === version) return held.catalogue;
+  const catalogue = load(db);
+  copies.set(db, { version, catalogue });
+  catalogue.catch(() => copies.delete(db));
+  return catalogue;
 }
 
 /** The courses that golfers added and that this one may see. They are few, and change often, so no copy is kept. */

@@ -9,7 +9,7 @@ import { courseVisibleTo } from '../access/conditions';
 import type { Db } from '../database/database';
 import { PAGE_LIMIT, pageOf, readCursor } from '../http/paging';
 import { roundPlayers, rounds } from '../rounds/tables';
-import { byName, catalogueEntries, golferEntries, type CourseEntry } from './catalogue';
+import { byName, currentCatalogue, golferEntries, type CourseEntry } from './catalogue';
 import { readCourses } from './read';
 import { courses, favouriteCourses } from './tables';
 
@@ -26,12 +26,13 @@ async function withDetails<Row extends { id: string }>(
 
 /** Every match that the user may see, in name order. */
 export async function matchingCourses(db: Db, userId: string, query: string): Promise<CourseEntry[]> {
-  const [catalogue, added] = await Promise.all([catalogueEntries(db), golferEntries(db, userId)]);
-  return search(withEntries(catalogue, added), query);
+  const [catalogue, added] = await Promise.all([currentCatalogue(db), golferEntries(db, userId)]);
+  if (!query) return withEntries(catalogue.entries, added);
+  return search((clues) => withEntries(catalogue.shortlist(clues), added), query);
 }
 
 /** Slots a few entries into many that are in name order, which is far quicker than sorting them all again. */
-function withEntries(sorted: CourseEntry[], added: CourseEntry[]): CourseEntry[] {
+function withEntries(sorted: readonly CourseEntry[], added: CourseEntry[]): CourseEntry[] {
   const all = [...sorted];
   for (const entry of added) {
     let [low, high] = [0, all.length];
@@ -45,27 +46,40 @@ function withEntries(sorted: CourseEntry[], added: CourseEntry[]): CourseEntry[]
   return all;
 }
 
+interface Placed {
+  entry: CourseEntry;
+  distanceKm: number | null;
+}
+
+/** Further than anywhere. */
+const NOWHERE_KM = 100_000;
+const KM_A_DEGREE = 111;
+
 /** The `most` nearest, with courses that have no position last. Ties keep their order. */
 export function nearest(
   entries: CourseEntry[],
   from: Point,
   most: number,
 ): (CourseEntry & { distanceKm: number | null })[] {
-  const distances = new Float64Array(entries.length);
-  entries.forEach((entry, at) => {
+  const shortest = ({ distanceKm: a }: Placed, { distanceKm: b }: Placed): number =>
+    (a ?? NOWHERE_KM) - (b ?? NOWHERE_KM);
+  let kept: Placed[] = [];
+  let furthest = Infinity;
+  // Keeping only the best so far spares sorting a whole catalogue, and latitude alone then rules most courses out.
+  for (const entry of entries) {
+    if (entry.lat !== null && Math.abs(entry.lat - from.lat) * KM_A_DEGREE > furthest) continue;
     const point = pointOf(entry);
-    distances[at] = point ? kilometresBetween(from, point) : Number.MAX_VALUE;
-  });
-  // Sorting bare numbers to find the cut is much quicker than sorting a whole catalogue of objects.
-  const furthest = distances.toSorted()[most - 1] ?? Infinity;
-  return [...entries.keys()]
-    .filter((at) => distances[at]! <= furthest)
-    .sort((a, b) => distances[a]! - distances[b]!)
+    const distanceKm = point && kilometresBetween(from, point);
+    if ((distanceKm ?? NOWHERE_KM) >= furthest) continue;
+    kept.push({ entry, distanceKm });
+    if (kept.length < most * 2) continue;
+    kept = kept.sort(shortest).slice(0, most);
+    furthest = kept.at(-1)!.distanceKm ?? NOWHERE_KM;
+  }
+  return kept
+    .sort(shortest)
     .slice(0, most)
-    .map((at) => ({
-      ...entries[at]!,
-      distanceKm: entries[at]!.lat === null ? null : Number(distances[at]!.toFixed(2)),
-    }));
+    .map(({ entry, distanceKm }) => ({ ...entry, distanceKm: distanceKm && Number(distanceKm.toFixed(2)) }));
 }
 
 export async function searchCourses(db: Db, userId: string, query: CourseQuery): Promise<Page<FoundCourse>> {

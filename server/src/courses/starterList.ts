@@ -107,7 +107,6 @@ export const STARTER_LIST: StarterRegion[] = [
       ['Carne Golf Links', 'Belmullet', 54.23, -10.03],
       ['Ballyliffin Glashedy Links', 'Ballyliffin', 55.29, -7.37],
       ['The K Club', 'Straffan', 53.31, -6.62],
-      ['Adare Manor', 'Adare', 52.56, -8.78],
       ['Mount Juliet', 'Thomastown', 52.52, -7.19],
     ],
   },

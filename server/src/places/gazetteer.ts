@@ -1,6 +1,13 @@
 /** The world's towns and airports, from npm data packages. It loads on first use. */
 import { countryName } from './countryName';
-import { searchText, standardWords, wordsOf, type Searchable } from '@golf/core/courses/search';
+import {
+  searchText,
+  shortlistOf,
+  standardWords,
+  wordsOf,
+  type Searchable,
+  type Shortlist,
+} from '@golf/core/courses/search';
 import type { Point } from '@golf/core/schemas/place';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
@@ -17,7 +24,7 @@ export interface Town extends Point {
 }
 
 export interface Gazetteer {
-  airports: (Airport & Searchable)[];
+  airports: Shortlist<Airport & Searchable>;
   /** The largest towns that the query's first words could name. The caller checks the rest of its words. */
   townsLike: (query: string) => Town[];
   /** The nearest first. */
@@ -90,11 +97,13 @@ async function load(): Promise<Gazetteer> {
 
   return {
     regionName,
-    airports: data.airports.map((airport) => ({
-      ...airport,
-      text: searchText(airport.name, airport.town, 'airport'),
-      area: searchText(airport.code, countryName(airport.country)),
-    })),
+    airports: shortlistOf(
+      data.airports.map((airport) => ({
+        ...airport,
+        text: searchText(airport.name, airport.town, 'airport'),
+        area: searchText(airport.code, countryName(airport.country)),
+      })),
+    ),
     townsLike(query) {
       const phrases = [wordsOf(query), standardWords(query)].flatMap((words) =>
         [1, 2].map((count) => ` ${words.slice(0, count).join(' ')}`),

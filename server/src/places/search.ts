@@ -3,7 +3,8 @@ import { search, searchText, standardWords, wordsOf, type Searchable } from '@go
 import { kilometresBetween } from '@golf/core/places/distance';
 import type { Place, PlaceResults, Point } from '@golf/core/schemas/place';
 import type { FastifyInstance } from 'fastify';
-import { catalogueCredits, catalogueEntries, golferEntries, type CourseEntry } from '../courses/catalogue';
+import { catalogueCredits, currentCatalogue, golferEntries, type CourseEntry } from '../courses/catalogue';
+import { STARTER_LIST } from '../courses/starterList';
 import type { Db } from '../database/database';
 import { CREDITS, distinctCredits } from './credits';
 import { gazetteer, type Town } from './gazetteer';
@@ -12,6 +13,12 @@ import type { Airport } from './placeData';
 
 const MOST_RESULTS = 12;
 const SAME_PLACE_KM = 3;
+
+const townKey = (name: string, country: string): string => [country, ...standardWords(name)].join(' ');
+/** To a golfer St Andrews is in Scotland, though South Carolina has a larger one. */
+const GOLF_TOWNS = new Set(
+  STARTER_LIST.flatMap(({ country, courses }) => courses.map(([, town]) => townKey(town, country))),
+);
 
 type Entry = (CourseEntry | ((Town | Airport) & Searchable)) & Point;
 
@@ -36,7 +43,8 @@ function likelihood(entry: Entry, phrase: string, near: Point | null): number {
   const fame =
     'population' in entry ? Math.log10(entry.population + 100) / 2.5 : 'large' in entry && entry.large ? 2.4 : 1.3;
   const nearness = near ? 4 / (1 + kilometresBetween(near, entry) / 150) : 0;
-  return fit + fame + nearness;
+  const isGolfTown = isNamed && 'population' in entry && GOLF_TOWNS.has(townKey(entry.name, entry.country));
+  return fit + fame + nearness + Number(isGolfTown);
 }
 
 /** Courses, towns and airports. */
@@ -44,7 +52,7 @@ export async function builtInPlaces(db: Db, userId: string, query: string, near:
   if (wordsOf(query).length === 0) return [];
   const [{ airports, townsLike }, catalogue, added] = await Promise.all([
     gazetteer(),
-    catalogueEntries(db),
+    currentCatalogue(db),
     golferEntries(db, userId),
   ]);
   const towns = townsLike(query).map((town) => ({
@@ -53,7 +61,7 @@ export async function builtInPlaces(db: Db, userId: string, query: string, near:
     area: searchText(town.region, town.regionCode, countryName(town.country), town.country),
   }));
   const phrase = standardWords(query).join(' ');
-  return search([...towns, ...airports, ...catalogue, ...added], query)
+  return search((clues) => [...towns, ...airports(clues), ...catalogue.shortlist(clues), ...added], query)
     .filter((entry): entry is Entry => entry.lat !== null)
     .map((entry) => ({ entry, score: likelihood(entry, phrase, near) }))
     .sort((a, b) => b.score - a.score)
