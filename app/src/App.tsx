@@ -8,7 +8,8 @@ import Toasts from '@/components/common/Toasts';
 import AppNavigator from '@/navigation/AppNavigator';
 import { lazyScreen } from '@/navigation/lazyScreen';
 import SignInScreen from '@/screens/account/SignInScreen';
-import { handleCrash, startApp, startAtHome } from '@/startApp';
+import { reportCrash } from '@/services/crash/crashReports';
+import { startApp, startAtHome } from '@/startApp';
 import { useSession } from '@/stores/session';
 
 const WelcomeScreen = lazyScreen('Welcome');
@@ -28,7 +29,7 @@ export default function App(): ReactElement | null {
     <AppProviders>
       <StatusBar style="auto" />
       <PhoneFrame>
-        <ErrorBoundary FallbackComponent={CrashScreen} onError={handleCrash} onReset={startAtHome}>
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash} onReset={startAtHome}>
           <CurrentScreen />
         </ErrorBoundary>
         <Toasts />

@@ -4,7 +4,7 @@ import { followAddress, forgetAddress } from '@/navigation/address';
 import { forgetPlace, loadPlace } from '@/navigation/lastPlace';
 import { loadLazyScreens } from '@/navigation/lazyScreen';
 import { startNotifications } from '@/navigation/notifications';
-import { queryClient, restoreQueries } from '@/services/api/queryClient';
+import { restoreQueries } from '@/services/api/queryClient';
 import { reportCrash, startCrashReports } from '@/services/crash/crashReports';
 import { startUploads } from '@/services/photos/uploadQueue';
 import { startSync } from '@/services/sync/connection';
@@ -19,12 +19,6 @@ const SETTLE_MS = 300;
 export function startAtHome(): void {
   forgetAddress();
   forgetPlace();
-}
-
-/** A stored reply may be the cause of a crash, and would repeat it at every start, so all are fetched again. */
-export function handleCrash(error: unknown): void {
-  reportCrash(error);
-  void queryClient.invalidateQueries({ refetchType: 'all' });
 }
 
 function beginSession(): void {

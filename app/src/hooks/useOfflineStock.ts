@@ -2,6 +2,7 @@ import type { Me } from '@golf/core/schemas/account';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api/client';
 import { setUser } from '@/stores/session';
+import { useFavouriteCourses, usePlayedCourses } from './useCourseLists';
 import { useFriends } from './useFriends';
 
 async function refreshProfile({ signal }: { signal: AbortSignal }): Promise<Me> {
@@ -14,4 +15,6 @@ async function refreshProfile({ signal }: { signal: AbortSignal }): Promise<Me> 
 export function useOfflineStock(): void {
   useQuery({ queryKey: ['me'], queryFn: refreshProfile, notifyOnChangeProps: [] });
   useFriends();
+  useFavouriteCourses();
+  usePlayedCourses();
 }

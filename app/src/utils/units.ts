@@ -1,11 +1,11 @@
+import { toMetres } from '@golf/core/courses/cardFigures';
 import type { Units } from '@golf/core/schemas/account';
 
-export const METRES_PER_YARD = 0.9144;
 const METRES_PER_MILE = 1609.344;
 
 /** A hole's or a tee's length, which is stored in yards: "412 yd" or "377 m". */
 export function formatLength(yards: number, units: Units): string {
-  return `${Math.round(units === 'm' ? yards * METRES_PER_YARD : yards).toLocaleString()} ${units}`;
+  return `${(units === 'm' ? toMetres(yards) : Math.round(yards)).toLocaleString()} ${units}`;
 }
 
 /** A way travelled: miles for those who play in yards, else kilometres. Long ways lose their decimals. */

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { ScrollView, StyleSheet } from 'react-native';
+import { queryClient } from '@/services/api/queryClient';
 import EmptyState from './EmptyState';
 
 /** The queue lives in storage and outside React, so it keeps sending while this shows. */
 export default function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  // A stored reply may be the cause, and would repeat the crash at every start, so all are fetched again.
+  useEffect(() => void queryClient.invalidateQueries({ refetchType: 'all' }), []);
   return (
     <ScrollView role="alert" contentContainerStyle={styles.page}>
       <EmptyState

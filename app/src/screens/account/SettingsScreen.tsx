@@ -8,6 +8,7 @@ import ListRow from '@/components/common/ListRow';
 import SectionTitle from '@/components/common/SectionTitle';
 import SegmentedHeader, { type Segment } from '@/components/common/SegmentedHeader';
 import VisibilitySelector from '@/components/common/VisibilitySelector';
+import DataDownloadButton from '@/components/Player/DataDownloadButton';
 import PermissionsCard from '@/components/Settings/PermissionsCard';
 import SignOutRow from '@/components/Settings/SignOutRow';
 import StartingIndexDialog from '@/components/Settings/StartingIndexDialog';
@@ -32,8 +33,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
   // One scope sends quick changes in order.
   const change = useMutation({ mutationFn: changeProfile, onError: showError, scope: { id: 'profile' } });
   const shown = { ...me, ...(change.isPending && change.variables) };
-  const [editing, setEditing] = useState<'index' | null>(null);
-  const close = (): void => setEditing(null);
+  const [editing, setEditing] = useState(false);
 
   return (
     <DetailLayout title="Settings">
@@ -42,7 +42,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           icon="golf-tee"
           title="Starting index"
           detail={me.startingIndex === null ? 'None' : formatHandicap(me.startingIndex)}
-          onPress={() => setEditing('index')}
+          onPress={() => setEditing(true)}
         />
       </Card>
 
@@ -73,6 +73,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           detail="Your data is not sold"
           onPress={() => navigation.navigate('Privacy')}
         />
+        <DataDownloadButton />
         <SignOutRow />
         <ListRow
           icon="delete-outline"
@@ -82,7 +83,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         />
       </Card>
 
-      {editing === 'index' && <StartingIndexDialog onDismiss={close} />}
+      {editing && <StartingIndexDialog onDismiss={() => setEditing(false)} />}
     </DetailLayout>
   );
 }

@@ -9,6 +9,7 @@ import ScreenLayout from '@/components/common/ScreenLayout';
 import ScrollBody from '@/components/common/ScrollBody';
 import SectionTitle from '@/components/common/SectionTitle';
 import LiveRoundCard from '@/components/Home/LiveRoundCard';
+import SeasonCard from '@/components/Player/SeasonCard';
 import RefusedWrites from '@/components/Sync/RefusedWrites';
 import { useOfflineStock } from '@/hooks/useOfflineStock';
 import { useRoundList } from '@/hooks/useRoundList';
@@ -67,6 +68,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactEl
             onPress={() => navigation.navigate('NewTrip')}
           />
         </View>
+        {recaps.length > 0 && <SeasonCard />}
         <QueryView query={rounds}>
           {(all) =>
             all.length === 0 ? (
