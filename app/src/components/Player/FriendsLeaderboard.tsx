@@ -39,7 +39,7 @@ export default function FriendsLeaderboard(): ReactElement {
       empty={{ icon: 'podium', title: 'Nobody to rank yet', message: 'Lock a round, or try another season.' }}
       after={
         <Muted style={shared.centred}>
-          All your own rounds count, and those that friends share with you. Private rounds stay out.
+          All your own rounds count, and those that friends share with you. Their private rounds stay out.
         </Muted>
       }
     />
