@@ -14,6 +14,5 @@ export function usePlaceSearch(typed: string, near: Point | null | undefined): U
     enabled: params.q.length >= SHORTEST_PLACE_SEARCH,
     placeholderData: keepPreviousData,
     retry: false,
-    gcTime: 60_000,
   });
 }

@@ -7,7 +7,7 @@ export const METRES_PER_YARD = 0.9144;
 export function readDecimal(text: string): number | null {
   const plain = text.trim().replace('−', '-').replace(',', '.');
   if (!plain) return null;
-  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
+  return /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d{1,2})?$/i.test(plain) ? Number(plain) : NaN;
 }
 
 /** The whole numbers in a row, whatever stands between them. */

@@ -22,7 +22,7 @@ export const STARTER_LIST: StarterRegion[] = [
       ['Kingsbarns Golf Links', 'Kingsbarns', 56.3, -2.65],
       ['Carnoustie Championship Course', 'Carnoustie', 56.5, -2.72],
       ['Muirfield', 'Gullane', 56.04, -2.82],
-      ['North Berwick West Links', 'North Berwick', 56.06, -2.74],
+      ['North Berwick Golf Club', 'North Berwick', 56.06, -2.74],
       ['Gullane No. 1', 'Gullane', 56.03, -2.84],
       ['Dunbar Golf Club', 'Dunbar', 56.0, -2.49],
       ['Royal Troon Golf Club', 'Troon', 55.53, -4.65],
@@ -126,7 +126,7 @@ export const STARTER_LIST: StarterRegion[] = [
     courses: [
       ['Camiral Stadium Course', 'Caldes de Malavella', 41.86, 2.76],
       ['Real Club de Golf El Prat', 'Terrassa', 41.58, 2.06],
-      ['El Saler', 'Valencia', 39.32, -0.3],
+      ['Parador de El Saler', 'Valencia', 39.32, -0.3],
       ['La Manga Club', 'Cartagena', 37.61, -0.81],
       ['Son Gual', 'Palma', 39.57, 2.82],
       ['Abama Golf', 'Guía de Isora', 28.17, -16.79],
@@ -302,7 +302,7 @@ export const STARTER_LIST: StarterRegion[] = [
     courses: [
       ['Pinehurst No. 2', 'Pinehurst', 35.19, -79.46],
       ['Pinehurst No. 4', 'Pinehurst', 35.19, -79.46],
-      ['Pine Needles', 'Southern Pines', 35.2, -79.39],
+      ['Pine Needles Lodge & Golf Club', 'Southern Pines', 35.2, -79.39],
       ['Tobacco Road Golf Club', 'Sanford', 35.4, -79.21],
       ['Quail Hollow Club', 'Charlotte', 35.12, -80.84],
     ],
@@ -312,7 +312,7 @@ export const STARTER_LIST: StarterRegion[] = [
     region: 'South Carolina',
     courses: [
       ['Kiawah Island Ocean Course', 'Kiawah Island', 32.61, -80.02],
-      ['Harbour Town Golf Links', 'Hilton Head Island', 32.14, -80.81],
+      ['Harbour Town Golf Links at Sea Pines', 'Hilton Head Island', 32.14, -80.81],
       ['Caledonia Golf & Fish Club', 'Pawleys Island', 33.45, -79.16],
       ['The Dunes Golf and Beach Club', 'Myrtle Beach', 33.76, -78.8],
     ],
@@ -331,7 +331,7 @@ export const STARTER_LIST: StarterRegion[] = [
     region: 'Florida',
     courses: [
       ['TPC Sawgrass Players Stadium Course', 'Ponte Vedra Beach', 30.2, -81.39],
-      ['Bay Hill Club and Lodge', 'Orlando', 28.46, -81.51],
+      ['Bay Hill Club and Lodge Championship Course', 'Orlando', 28.46, -81.51],
       ['Streamsong Red', 'Bowling Green', 27.68, -81.93],
       ['Streamsong Blue', 'Bowling Green', 27.68, -81.93],
       ['Seminole Golf Club', 'Juno Beach', 26.86, -80.05],

@@ -58,12 +58,12 @@ function namesMatch(a: CourseRecord, b: CourseRecord): boolean {
 
 /** For the starter list and tee files, whose positions are rough or missing. With no position, it must be the only match. */
 function matchFor(record: CourseRecord, candidates: Group[]): Group | undefined {
-  const named = candidates.filter((group) =>
-    group.some((other) => other.country === record.country && namesMatch(record, other)),
-  );
+  const named = candidates.filter((group) => group.some((other) => namesMatch(record, other)));
   const apart = (group: Group): number => Math.min(...group.map((other) => kilometresApart(record, other)));
   const inTown = (group: Group): boolean =>
-    !record.town || group.some((other) => plain(other.town) === plain(record.town));
+    group.some(
+      (other) => other.country === record.country && (!record.town || plain(other.town) === plain(record.town)),
+    );
   const sameName = (group: Group): boolean => group.some((other) => plain(other.name) === plain(record.name));
   const sameOrder = (group: Group): boolean =>
     group.some((other) => tellingWords(other.name).join() === tellingWords(record.name).join());
@@ -87,9 +87,7 @@ export function groupDuplicates(records: CourseRecord[]): Group[] {
 
   for (const record of sorted.filter(isRough)) {
     const candidates = [...new Set(tellingWords(record.name).flatMap((word) => byWord.get(word) ?? []))].filter(
-      ([first, ...rest]) =>
-        first.country === record.country &&
-        !(record.source === 'starter' && [first, ...rest].some(({ source }) => source === 'starter')),
+      (group) => !(record.source === 'starter' && group.some(({ source }) => source === 'starter')),
     );
     const match = matchFor(record, candidates);
     const group: Group = match ?? [record];

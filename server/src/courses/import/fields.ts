@@ -11,7 +11,8 @@ const LONGEST_NAME = 120;
 export function cleanText(value: unknown): string | null {
   if (typeof value !== 'string' && typeof value !== 'number') return null;
   const text = String(value)
-    .normalize('NFC')
+    .replace(/[™®]/g, '')
+    .normalize('NFKC')
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
@@ -27,7 +28,7 @@ export function shortText(value: unknown): string | null {
 }
 
 export function courseName(value: unknown): string {
-  const name = cleanText(value)?.replace(/[™®]/g, '');
+  const name = cleanText(value);
   if (!name || wordsOf(name).length === 0) throw new BadRow('no name');
   if (name.length > LONGEST_NAME) throw new BadRow(`a name of over ${LONGEST_NAME} characters`);
   return name;

@@ -29,7 +29,7 @@ function releaseOf({ rows }: Table): string {
   const stamps = rows.flatMap((row) => row.cell('updatedat') ?? []);
   const times = stamps
     .filter((stamp) => /^\d{4}-\d\d-\d\d/.test(stamp))
-    .map((stamp) => stamp.slice(0, 19).replace(' ', 'T'));
+    .flatMap((stamp) => new Date(stamp).toJSON() ?? []);
   if (times.length === 0 && stamps.length > 0) {
     throw new OperatorError(
       `updated_at must be like 2026-04-20T19:47:45, not ${stamps[0]}, to tell which release this is`,
