@@ -2,8 +2,8 @@ import { File, Paths } from 'expo-file-system';
 import { ApiError, serverUrl } from '@/services/api/client';
 import { useSession } from '@/stores/session';
 
-/** Lends `use` the address of the user's archive. It goes straight to disk, as videos can outgrow a phone's memory. */
-export async function withArchive(use: (uri: string) => Promise<void>): Promise<void> {
+/** Lends `deliver` the address of the user's archive. It goes straight to disk, as videos can outgrow a phone's memory. */
+export async function withArchive(deliver: (uri: string) => Promise<void>): Promise<void> {
   const file = new File(Paths.cache, 'export.download');
   const headers = { Authorization: `Bearer ${useSession.getState().token}` };
   try {
@@ -14,7 +14,7 @@ export async function withArchive(use: (uri: string) => Promise<void>): Promise<
         'The download failed. Check your signal and free space, then try again.',
       );
     });
-    await use(file.uri);
+    await deliver(file.uri);
   } finally {
     if (file.exists) file.delete();
   }
