@@ -8,7 +8,8 @@ import { units } from './posterUnits';
 
 export interface Standing {
   name: string;
-  rank: number | null;
+  /** Null is unranked. Someone who played alone has no place at all. */
+  rank?: number | null;
   toPar: number | null;
   detail?: string;
 }
@@ -26,10 +27,10 @@ export default function PosterRow({ name, rank, toPar, detail, total, children }
   return (
     <View style={styles.player}>
       <View style={styles.line}>
-        {rank !== null && (
+        {rank !== undefined && (
           <View style={[styles.rank, rank === 1 && styles.leader]}>
             <PosterText size={10} bold>
-              {rank}
+              {rank ?? '–'}
             </PosterText>
           </View>
         )}

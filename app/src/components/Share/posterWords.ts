@@ -16,7 +16,7 @@ export function recapStandings(round: Round): RecapStanding[] {
     return {
       player,
       name: player.name,
-      rank: results.length > 1 ? rank : null,
+      rank: results.length > 1 ? rank : undefined,
       toPar,
       total: gross === null ? undefined : `${gross}${pickedUp ? '*' : ''}`,
       detail: complete ? (net === null ? undefined : `net ${net}`) : counted(holesPlayed, 'hole'),
