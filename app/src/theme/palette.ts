@@ -63,6 +63,9 @@ export const lightColors = {
   mapWater: '#dcebf2',
   mapLand: '#cfe6d3',
   frame: '#dfeae0',
+  firstTeam: '#1f4e8c',
+  secondTeam: '#a3261e',
+  onTeam: brand.white,
 };
 
 export type AppColors = Record<keyof typeof lightColors, string>;
@@ -120,6 +123,9 @@ export const darkColors: AppColors = {
   mapWater: '#13222a',
   mapLand: '#26402e',
   frame: '#060a07',
+  firstTeam: '#a8c8ff',
+  secondTeam: '#ffb4ab',
+  onTeam: brand.ink,
 };
 
 export const lightElevation = {

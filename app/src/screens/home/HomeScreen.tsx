@@ -11,6 +11,7 @@ import SectionTitle from '@/components/common/SectionTitle';
 import LiveRoundCard from '@/components/Home/LiveRoundCard';
 import SeasonCard from '@/components/Player/SeasonCard';
 import RefusedWrites from '@/components/Sync/RefusedWrites';
+import UpcomingTrips from '@/components/Trip/UpcomingTrips';
 import { useOfflineStock } from '@/hooks/useOfflineStock';
 import { useRoundList } from '@/hooks/useRoundList';
 import type { ScreenProps } from '@/navigation/types';

@@ -1,4 +1,29 @@
 import type { TripParams } from '@/navigation/routes/trip';
 import type { Screens } from '@/navigation/types';
+import AddPlayersScreen from './AddPlayersScreen';
+import CupTeamsScreen from './CupTeamsScreen';
+import DayOrderScreen from './DayOrderScreen';
+import DayRouteScreen from './DayRouteScreen';
+import EditTripScreen from './EditTripScreen';
+import FoursomesScreen from './FoursomesScreen';
+import ItineraryItemScreen from './ItineraryItemScreen';
+import LinkRoundScreen from './LinkRoundScreen';
+import NewTripScreen from './NewTripScreen';
+import TeeTimesScreen from './TeeTimesScreen';
+import TripListScreen from './TripListScreen';
+import TripScreen from './TripScreen';
 
-export const tripScreens: Screens<keyof TripParams | 'Trips'> = {};
+export const tripScreens: Screens<keyof TripParams | 'Trips'> = {
+  Trips: TripListScreen,
+  NewTrip: NewTripScreen,
+  Trip: TripScreen,
+  EditTrip: EditTripScreen,
+  ItineraryItem: ItineraryItemScreen,
+  DayOrder: DayOrderScreen,
+  DayRoute: DayRouteScreen,
+  AddPlayers: AddPlayersScreen,
+  CupTeams: CupTeamsScreen,
+  TeeTimes: TeeTimesScreen,
+  Foursomes: FoursomesScreen,
+  LinkRound: LinkRoundScreen,
+};

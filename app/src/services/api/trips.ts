@@ -1,17 +1,19 @@
 import type { CupInput, MemberChange, MemberInput, Trip, TripChange, TripInput } from '@golf/core/schemas/trip';
 import type { ItemInput, PairingRequest, Pairings, TeeSheetInput } from '@golf/core/schemas/tripItinerary';
 import type { TripResults } from '@golf/core/schemas/tripResults';
+import { shareFile } from '@/services/storage/shareFile';
 import { api } from './client';
 import { queryClient } from './queryClient';
 
+/** Sync puts everything under `trips` out of date when a trip or one of its rounds changes. */
 export const tripKeys = {
-  lists: ['trips'] as const,
-  list: (when: 'upcoming' | 'past') => ['trips', when] as const,
+  lists: ['trips', 'list'] as const,
+  list: (when: 'upcoming' | 'past') => ['trips', 'list', when] as const,
   /** Also the prefix of everything below. */
-  trip: (tripId: string) => ['trip', tripId] as const,
-  results: (tripId: string) => ['trip', tripId, 'results'] as const,
-  rounds: (tripId: string) => ['trip', tripId, 'rounds'] as const,
-  feed: (tripId: string) => ['trip', tripId, 'feed'] as const,
+  trip: (tripId: string) => ['trips', tripId] as const,
+  results: (tripId: string) => ['trips', tripId, 'results'] as const,
+  rounds: (tripId: string) => ['trips', tripId, 'rounds'] as const,
+  feed: (tripId: string) => ['trips', tripId, 'feed'] as const,
 };
 
 export async function fetchTrip(tripId: string, signal?: AbortSignal): Promise<Trip> {
@@ -22,8 +24,16 @@ export async function fetchTripResults(tripId: string, signal?: AbortSignal): Pr
   return (await api.get<TripResults>(`/trips/${tripId}/results`, { signal })).data;
 }
 
-export async function fetchTripFile(tripId: string, file: 'calendar.ics' | 'results.csv'): Promise<ArrayBuffer> {
-  return (await api.get<ArrayBuffer>(`/trips/${tripId}/${file}`, { responseType: 'arraybuffer' })).data;
+const FILES = {
+  'calendar.ics': { ending: '.ics', mimeType: 'text/calendar' },
+  'results.csv': { ending: ' results.csv', mimeType: 'text/csv' },
+};
+
+export async function exportTripFile({ id, name }: Trip, file: keyof typeof FILES): Promise<void> {
+  const { ending, mimeType } = FILES[file];
+  // As bytes, since decoding would drop the byte-order mark by which a spreadsheet knows UTF-8.
+  const { data } = await api.get<ArrayBuffer>(`/trips/${id}/${file}`, { responseType: 'arraybuffer' });
+  await shareFile({ name: name + ending, mimeType, content: new Uint8Array(data) });
 }
 
 /** Shows the trip that a change replies with, and marks what follows from it as out of date. */

@@ -1,0 +1,49 @@
+import type { BoardRow } from '@golf/core/schemas/tripResults';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Card from '@/components/common/Card';
+import { shared } from '@/styles/shared';
+import { useAppTheme } from '@/theme';
+import BoardLine from './BoardLine';
+import { columns } from './boardStyles';
+
+interface BoardTableProps {
+  label: string;
+  rows: BoardRow[];
+  myId: string | null;
+  onPress: (playerId: string) => void;
+}
+
+const HEADINGS = [
+  ['Pos', columns.rank],
+  ['Player', shared.grow],
+  ['Holes', columns.holes],
+  ['Total', columns.total],
+  ['To par', columns.toPar],
+] as const;
+
+export default function BoardTable({ label, rows, myId, onPress }: BoardTableProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Card style={styles.table}>
+      <View aria-hidden style={[columns.row, styles.headings, { backgroundColor: colors.cardHeader }]}>
+        {HEADINGS.map(([heading, column]) => (
+          <Text key={heading} allowFontScaling={false} style={[styles.heading, column, { color: colors.onCardHeader }]}>
+            {heading}
+          </Text>
+        ))}
+      </View>
+      <View role="list" aria-label={label}>
+        {rows.map((row, position) => (
+          <BoardLine key={row.id} {...row} position={position} isMe={row.id === myId} onPress={onPress} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { padding: 0, gap: 0, overflow: 'hidden' },
+  headings: { height: 34 },
+  heading: { fontSize: 12, fontWeight: '700' },
+});

@@ -1,0 +1,70 @@
+import type { Cup, CupMatch } from '@golf/core/schemas/tripResults';
+import { listed } from '@golf/core/scoring/format';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Card from '@/components/common/Card';
+import { shared } from '@/styles/shared';
+import { teamColor } from '@/styles/teamColor';
+import { spacing, useAppTheme } from '@/theme';
+
+interface CupMatchCardProps {
+  match: CupMatch;
+  teams: Cup['teams'];
+}
+
+const STATES = { to_play: 'To play', playing: 'Live', decided: 'Final', void: 'No result' };
+
+/** Two sides with the standing between them. The side that is ahead is filled with its team's colour. */
+export default function CupMatchCard({ match, teams }: CupMatchCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useAppTheme();
+  const { names, state, summary, roundId } = match;
+  const scored = state === 'playing' || state === 'decided';
+  const leader = scored ? match.leader : null;
+  const standing = scored ? [leader !== null && teams[leader].name, summary].filter(Boolean).join(' ') : '';
+
+  const side = (team: 0 | 1): ReactElement => {
+    const color = teamColor(colors, team);
+    return (
+      <View style={[styles.side, leader === team && { backgroundColor: color }]}>
+        {names[team].map((name, at) => (
+          <Text
+            key={at}
+            numberOfLines={1}
+            style={[styles.name, team === 1 && styles.right, { color: leader === team ? colors.onTeam : color }]}
+          >
+            {name}
+          </Text>
+        ))}
+      </View>
+    );
+  };
+
+  return (
+    <Card
+      style={styles.card}
+      accessibilityLabel={[`${listed(names[0])} against ${listed(names[1])}`, standing, STATES[state]]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Scorecard', { roundId })}
+    >
+      {side(0)}
+      <View style={styles.standing}>
+        <Text style={[styles.summary, shared.centred, { color: colors.onSurface }]}>{scored ? summary : 'v'}</Text>
+        <Text style={[styles.state, { color: colors.onSurfaceVariant }]}>{STATES[state]}</Text>
+      </View>
+      {side(1)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 56, flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
+  side: { flex: 1, minWidth: 0, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  name: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  right: { textAlign: 'right' },
+  standing: { width: 88, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
+  summary: { fontSize: 15, fontWeight: '700' },
+  state: { fontSize: 12 },
+});
