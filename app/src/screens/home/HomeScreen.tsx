@@ -69,6 +69,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactEl
             onPress={() => navigation.navigate('NewTrip')}
           />
         </View>
+        <UpcomingTrips />
         {recaps.length > 0 && <SeasonCard />}
         <QueryView query={rounds}>
           {(all) =>

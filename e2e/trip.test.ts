@@ -1,0 +1,263 @@
+import { dayAfter, tripClock } from '@golf/core/trips/localTime';
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { addItem, DAYS, startTrip, teeSheetOn } from '../server/src/testing/trips';
+import { addCourse, befriend, cardOverPar, expect, expectAccessible, PARS, score, screenshot, test } from './support';
+
+const HOTEL = { type: 'lodging', title: 'Check in', placeName: 'Harbour Hotel', lat: 56.46, lng: -2.97 };
+const INN = { type: 'meal', title: 'Welcome dinner', placeName: 'The Ship Inn', lat: 56.19, lng: -2.82 };
+const GUESTS = ['Cara Nkemelu-Featherstonehaugh', 'Dev Rao', 'Eli Stone', 'Fay Wu', 'Gus Berg', 'Hal Ito'];
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+async function look(page: Page, name: string) {
+  await screenshot(page, `trip-${name}`);
+  await expectAccessible(page);
+}
+
+test('the itinerary shows driving minutes between two places, and can be reordered', async ({ golfer }) => {
+  const ana = await golfer('Ana');
+  const { page } = ana;
+  const trip = await startTrip(ana);
+  await addItem(trip, { ...HOTEL, time: '16:00', notes: 'Booking 4471, under Ana' });
+  const { driveMinutes } = await addItem(trip, { ...INN, time: '19:30' });
+  const titles = async () => (await ana.get(trip.path)).items.map(({ title }: { title: string }) => title);
+
+  await page.goto(`/trip/${trip.id}`);
+  expect(driveMinutes).toBeGreaterThan(15);
+  await expect(page.getByText(`${driveMinutes} min drive (estimate)`)).toBeVisible();
+
+  await button(page, /Welcome dinner/).click();
+  await page.getByLabel('Start time').fill('16:10');
+  await expect(page.getByText(`from Harbour Hotel. You would be ${driveMinutes - 10} min late.`)).toBeVisible();
+  await look(page, 'item');
+  await button(page, 'Save item').click();
+  await expect(page.getByText(`(estimate). You would be ${driveMinutes - 10} min late.`)).toBeVisible();
+
+  await button(page, /^Route for/).click();
+  await expect(page.getByText('2. Welcome dinner')).toBeVisible();
+  await look(page, 'route');
+  await button(page, 'Back').click();
+
+  await button(page, /^Reorder/).click();
+  await button(page, 'Move Welcome dinner up').click();
+  await expect.poll(titles).toEqual(['Welcome dinner', 'Check in']);
+  await expect(button(page, 'Put back in time order')).toBeVisible();
+  await look(page, 'reorder');
+
+  const handle = (await page.getByTestId('drag Welcome dinner').boundingBox())!;
+  await page.mouse.move(handle.x + 20, handle.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(handle.x + 20, handle.y + 111, { steps: 40 });
+  await page.mouse.up();
+  await expect.poll(titles).toEqual(['Check in', 'Welcome dinner']);
+});
+
+test('an organiser plans a trip from nothing', async ({ golfer }) => {
+  test.slow();
+  const [ana, ben] = [await golfer('Ana'), await golfer('Ben')];
+  const { page } = ana;
+  await befriend(ana, ben);
+  await addCourse(ana, {}, { name: 'Quarry Dunes' });
+
+  await page.goto('/trip');
+  await expect(page.getByText('No trips coming up')).toBeVisible();
+  await button(page, 'New trip').click();
+  await page.getByLabel('Trip name').fill('Fife Week');
+  await button(page, 'Create trip').click();
+  await expect(page.getByText('Choose where the trip is').first()).toBeVisible();
+  await button(page, 'Where: Choose a place').click();
+  await page.getByRole('textbox', { name: 'Search places' }).fill('Saint Andrews');
+  await button(page, /^Saint Andrews.*Scotland/)
+    .first()
+    .click();
+  await page.getByLabel('First day').fill(DAYS[0]);
+  await expect(page.getByLabel('Last day')).toHaveValue(DAYS[2]);
+  await expect(page.getByText(/Europe\/London/)).toBeVisible();
+  await look(page, 'new');
+  await button(page, 'Create trip').click();
+
+  await expect(page.getByText('Get the trip ready')).toBeVisible();
+  await look(page, 'empty');
+  await button(page, /^Add players/).click();
+  await button(page, 'Invite Ben').click();
+  await expect(page.getByText('Invited', { exact: true })).toBeVisible();
+  for (const [at, name] of GUESTS.entries()) {
+    await page.getByLabel('Guest’s name').fill(name);
+    await page.getByLabel('Handicap index (optional)').fill(`${4 + at * 3},5`);
+    await button(page, 'Add guest').click();
+    await expect(page.getByLabel('Guest’s name')).toHaveValue('');
+  }
+  await look(page, 'add-players');
+
+  await ben.page.goto('/trip');
+  await expect(ben.page.getByText('Ana invited you').first()).toBeVisible();
+  await look(ben.page, 'invitation');
+  await button(ben.page, 'Accept Fife Week').click();
+  await expect(page.getByText('On the trip', { exact: true })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await openTab(page, 'Group');
+  await button(page, 'Cup teams').click();
+  await expect(page.getByLabel('First team')).toHaveValue('Blues');
+  await look(page, 'cup-teams');
+  await button(page, 'Start the cup').click();
+  await expect(page.getByText('Reds · 4 players')).toBeVisible();
+  await look(page, 'players');
+
+  await openTab(page, 'Foursomes');
+  for (const round of [1, 2]) {
+    await button(page, 'Add a round').click();
+    await button(page, 'Course: Choose a course').click();
+    await page.getByRole('textbox', { name: 'Search courses' }).fill('Quarry Dunes');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Quarry Dunes/ })
+      .click();
+    if (round === 1) {
+      await page.getByLabel('First tee time').fill('08:10');
+      await button(page, /^Add Match/).click();
+      await look(page, 'tee-times');
+    }
+    await expect(page.getByText('Groups go out at 08:10, 08:20')).toBeVisible();
+    await button(page, 'Save and draw groups').click();
+    if (round === 1) await button(page, 'Done').click();
+  }
+
+  await button(page, 'Mix all 2 rounds').click();
+  await expect(page.getByText(/repeat pairings over 2 rounds/)).toBeVisible();
+  await expect(button(page, 'Mix all 2 rounds')).toBeEnabled();
+  const players = (group: string) => page.getByRole('group', { name: group }).getByRole('checkbox');
+  const [first, second] = [
+    await players('Group 1').first().textContent(),
+    await players('Group 2').first().textContent(),
+  ];
+  await players('Group 1').first().click();
+  await look(page, 'foursomes');
+  await players('Group 2').first().click();
+  await expect(players('Group 1').first()).toHaveText(second!);
+  await expect(players('Group 2').first()).toHaveText(first!);
+  await page.getByRole('checkbox', { name: /^Ben/ }).click();
+  await button(page, 'Sit out').click();
+  await button(page, 'Save groups').click();
+  await button(page, 'Done').click();
+  await expect(page.getByText('Sitting out: Ben')).toBeVisible();
+  await look(page, 'rounds-list');
+  await expect(ben.page.getByRole('region', { name: 'Your next tee time' })).toContainText('Quarry Dunes');
+
+  await button(page, 'Trip options').click();
+  const download = page.waitForEvent('download');
+  await button(page, /^Add to calendar/).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('BEGIN:VEVENT');
+
+  await button(page, 'Trip options').click();
+  await button(page, /^Delete trip/).click();
+  await button(page, 'Delete trip').click();
+  await expect(page.getByText('No trips coming up')).toBeVisible();
+  await expect(ben.page.getByText('Not found')).toBeVisible();
+});
+
+test('a member in another time zone sees where to be, follows the scores and leaves', async ({ golfer }) => {
+  test.slow();
+  const [ana, ben] = [await golfer('Ana'), await golfer('Ben', { timezoneId: 'America/New_York' })];
+  const { page } = ben;
+  const today = tripClock(Date.now(), 'Europe/London').day;
+  const tomorrow = dayAfter(today, 1);
+  const trip = await startTrip(ana, [ben, ...GUESTS], { startDate: today, endDate: dayAfter(today, 2) });
+  const [blues, reds] = [0, 1].map((side) => Object.values(trip.ids).filter((_, at) => at % 2 === side));
+  await ana.put(`${trip.path}/cup`, {
+    teams: [
+      { name: 'Blues', memberIds: blues },
+      { name: 'Reds', memberIds: reds },
+    ],
+  });
+  await addItem(trip, { ...HOTEL, day: today, time: '16:00' });
+  const games = [{ type: 'match', stake: 2, singles: true }];
+  const sheet = teeSheetOn(trip, await addCourse(ana), { day: tomorrow, games });
+  const [, anasRound] = await sheet.save([
+    ['Ben', ...GUESTS.slice(0, 3)],
+    ['Ana', ...GUESTS.slice(3)],
+  ]);
+
+  await page.goto('/');
+  await expect(button(page, /^Fife Week.*Tomorrow 08:10/)).toBeVisible();
+  await look(page, 'home');
+  await button(page, /^Fife Week/).click();
+  const next = page.getByRole('region', { name: 'Your next tee time' });
+  await expect(next).toContainText('08:10 Tomorrow');
+  await expect(next).toContainText(`With ${GUESTS[0]}, Dev Rao and Eli Stone`);
+  await expect(next).toContainText(/Leave by 07:\d\d.* from Harbour Hotel/);
+  await expect(page.getByText(/Times are London time/)).toBeVisible();
+  await expect(button(page, /^Add to/)).toHaveCount(0);
+  await look(page, 'member');
+  await page.mouse.wheel(0, 600);
+  await screenshot(page, 'trip-member-days');
+
+  await openTab(page, 'Rounds');
+  await expect(page.getByText('No scores yet')).toBeVisible();
+  await ana.post(`/rounds/${anasRound.id}/host`, { userId: ana.id });
+  await score(ana, anasRound, [cardOverPar(9), [3, 3, 3, 3, ...PARS.slice(4)], cardOverPar(14), cardOverPar(4)]);
+  await ana.post(`/rounds/${anasRound.id}/lock`, {});
+  await expect(page.getByRole('list', { name: 'Overall, gross' }).getByRole('button').first()).toHaveAccessibleName(
+    /^1, Fay Wu/,
+  );
+  await look(page, 'leaderboard');
+  await openTab(page, 'Cup');
+  await expect(page.getByRole('region', { name: 'Cup score' })).toContainText('2½ of 4 points wins the cup');
+  await look(page, 'cup');
+  await openTab(page, 'Settlement');
+  await expect(page.getByRole('list', { name: 'Payments' })).toContainText('pays Fay Wu');
+  await look(page, 'settlement');
+  await ana.post(`${trip.path}/posts`, { id: crypto.randomUUID(), text: 'Wind is up on the back nine.' });
+  await openTab(page, 'Feed');
+  await expect(page.getByText('Wind is up on the back nine.')).toBeVisible();
+  await expect(button(page, /^Delete post/)).toHaveCount(0);
+  await look(page, 'feed');
+
+  await button(page, 'Trip options').click();
+  await button(page, 'Leave trip').click();
+  await page.getByRole('dialog', { name: 'Leave Fife Week?' }).getByRole('button', { name: 'Leave trip' }).click();
+  await expect(page.getByText('No trips coming up')).toBeVisible();
+
+  await ana.patch(trip.path, { visibility: 'public' });
+  await page.goto(`/trip/${trip.id}`);
+  await expect(page.getByText('Organised by Ana')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Itinerary' })).toHaveCount(0);
+  await look(page, 'outsider');
+});
+
+test('an opened trip reads offline, and a post made there arrives later', async ({ golfer }) => {
+  const [ana, ben] = [await golfer('Ana'), await golfer('Ben', { serviceWorkers: 'allow' })];
+  const { page } = ben;
+  const trip = await startTrip(ana, [ben]);
+  await addItem(trip, HOTEL);
+  await ana.post(`${trip.path}/posts`, { id: crypto.randomUUID(), text: 'Bring waterproofs' });
+  await ana.page.goto(`/trip/${trip.id}?tab=feed`);
+
+  await page.goto(`/trip/${trip.id}`);
+  await expect(page.getByText('Harbour Hotel')).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Bring waterproofs');
+  await ben.context.setOffline(true);
+  await page.reload();
+
+  await expect(page.getByText('Harbour Hotel')).toBeVisible();
+  await openTab(page, 'Feed');
+  await expect(page.getByText('Bring waterproofs')).toBeVisible();
+  await page.getByLabel('Post to the trip').fill('No signal on the ferry');
+  await openTab(page, 'Group');
+  await openTab(page, 'Feed');
+  await button(page, 'Post').click();
+  await expect(page.getByText('Waiting for signal')).toBeVisible();
+  await look(page, 'offline');
+
+  await ben.context.setOffline(false);
+  await expect(ana.page.getByText('No signal on the ferry')).toBeVisible();
+  await expect(button(page, 'Delete post by Ben')).toBeVisible();
+  await expect(page.getByText('No signal on the ferry')).toHaveCount(1);
+
+  await button(ana.page, 'Delete post by Ben').click();
+  await button(ana.page, 'Delete post').click();
+  await expect(page.getByText('No signal on the ferry')).toHaveCount(0);
+});
