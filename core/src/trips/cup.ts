@@ -5,6 +5,8 @@ import type { TripRound } from './players';
 import type { GameDigest } from './roundDigest';
 
 const HALF = 0.5;
+/** A match's summary without its leaders' names, which the cup shows beside it. */
+const MARGIN = /(\d+&\d+|\d+ up|by concession)$/;
 
 function pointsFor(leader: CupTeam | null): [number, number] {
   return leader === null ? [HALF, HALF] : [1 - leader, leader];
@@ -36,7 +38,7 @@ function cupMatch(round: TripRound, game: GameDigest): CupMatch[] {
       names: [first.map(({ player }) => player.name), second.map(({ player }) => player.name)],
       state,
       leader,
-      summary: game.summary,
+      summary: MARGIN.exec(game.summary)?.[0] ?? game.summary,
       points: state === 'decided' ? pointsFor(leader) : [0, 0],
     },
   ];

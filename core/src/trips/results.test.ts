@@ -107,7 +107,7 @@ describe('the cup', () => {
       pointsToWin: 2.5,
       outcome: 'open',
       matches: [
-        { state: 'decided', leader: 0 },
+        { state: 'decided', leader: 0, summary: '10&8' },
         { leader: null },
         { state: 'playing', leader: 1, points: [0, 0] },
         { state: 'to_play' },

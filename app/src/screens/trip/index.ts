@@ -7,10 +7,12 @@ import DayRouteScreen from './DayRouteScreen';
 import EditTripScreen from './EditTripScreen';
 import FoursomesScreen from './FoursomesScreen';
 import ItineraryItemScreen from './ItineraryItemScreen';
+import JoinTripScreen from './JoinTripScreen';
 import LinkRoundScreen from './LinkRoundScreen';
 import NewTripScreen from './NewTripScreen';
 import TeeTimesScreen from './TeeTimesScreen';
 import TripListScreen from './TripListScreen';
+import TripRosterScreen from './TripRosterScreen';
 import TripScreen from './TripScreen';
 
 export const tripScreens: Screens<keyof TripParams | 'Trips'> = {
@@ -22,6 +24,8 @@ export const tripScreens: Screens<keyof TripParams | 'Trips'> = {
   DayOrder: DayOrderScreen,
   DayRoute: DayRouteScreen,
   AddPlayers: AddPlayersScreen,
+  TripRoster: TripRosterScreen,
+  JoinTrip: JoinTripScreen,
   CupTeams: CupTeamsScreen,
   TeeTimes: TeeTimesScreen,
   Foursomes: FoursomesScreen,
