@@ -22,7 +22,7 @@ async function tapPars(page: Page, pars: number[]) {
 test('acceptance check 10: with location denied, courses sort by name under a permission hint', async ({ golfer }) => {
   const { page } = await golfer('Ana', { permissions: [] });
   await page.goto('/course');
-  await expect(page.getByText(/Sorted by name, because location permission is off/)).toBeVisible();
+  await expect(page.getByText(/Sorted by name. Turn on location permission/)).toBeVisible();
   await expect(courseNames(page).first()).toHaveText('Abama Golf');
   await expectAccessible(page);
   await screenshot(page, 'courses-denied');

@@ -9,12 +9,12 @@ import Notice from '@/components/common/Notice';
 import PillButton from '@/components/common/PillButton';
 import SectionTitle from '@/components/common/SectionTitle';
 import Sheet from '@/components/common/Sheet';
-import TextField from '@/components/common/TextField';
 import { useCourseChoices } from '@/hooks/useCourseChoices';
 import { usePosition } from '@/hooks/usePosition';
 import { useMe } from '@/stores/session';
 import { describeWhere } from '@/utils/courseText';
 import CourseCredits from './CourseCredits';
+import CourseSearchField from './CourseSearchField';
 import FavouriteButton from './FavouriteButton';
 import NewCourseDialog from './NewCourseDialog';
 
@@ -40,16 +40,7 @@ export default function CourseSearchDialog({ near, onChoose, onDismiss }: Course
       onDismiss={onDismiss}
       footer={<PillButton icon="plus" tone="tonal" label="Add a course" onPress={() => setAdding(true)} />}
     >
-      <TextField
-        hideLabel
-        label="Search courses"
-        placeholder="Course or town"
-        icon="magnify"
-        autoCorrect={false}
-        maxLength={120}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <CourseSearchField label="Search courses" value={typed} onChangeText={setTyped} />
       {offline && (
         <Notice icon="cloud-off-outline">
           You are offline. Choose a course that this phone holds, or add one from its card.

@@ -5,7 +5,7 @@ import type { PositionState } from '@/hooks/usePosition';
 
 const WHY = {
   unasked: 'Sorted by name. Allow location to see the nearest first.',
-  denied: 'Sorted by name, because location permission is off. Allow it in your settings to see the nearest first.',
+  denied: 'Sorted by name. Turn on location permission to see the nearest first.',
   unknown: 'Sorted by name, because your position could not be found.',
 };
 

@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { geoPath } from 'd3-geo';
 import type { GeoJSON } from 'geojson';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+import { Text } from 'react-native-paper';
 import Svg, { Path, Polyline } from 'react-native-svg';
 import { feature } from 'topojson-client';
 import type { Topology } from 'topojson-specification';
@@ -32,6 +33,14 @@ async function loadCountries(): Promise<GeoJSON> {
   return feature(world, world.objects.countries!);
 }
 
+/** With no coast to go by, a pin needs its name. That goes on the side with more room. */
+function nameBeside(x: number, y: number, width: number): TextStyle {
+  const [top, gap] = [y - 9, PIN_SIZE / 2];
+  return x < width / 2
+    ? { top, left: x + gap, right: 4 }
+    : { top, left: 4, right: width - x + gap, textAlign: 'right' };
+}
+
 /** Coasts and borders with pins on them. It needs no tiles, and a tap on gathered pins moves in on them. */
 export default function OutlineMap({ pins, height, joined, onSelect }: MapProps): ReactElement {
   const { colors } = useAppTheme();
@@ -49,12 +58,11 @@ export default function OutlineMap({ pins, height, joined, onSelect }: MapProps)
     () => projectionFor(focus ?? pins, size, focus || joined ? CLOSEST_DEGREES : OVERVIEW_DEGREES),
     [focus, pins, size, joined],
   );
+  const clusters = clustersOf(pins, projection, size);
+  const isClose = projection.scale() > CLOSEST_OUTLINE_SCALE;
   const outline = useMemo(
-    () =>
-      width && countries && projection.scale() < CLOSEST_OUTLINE_SCALE
-        ? (geoPath(projection).digits(1)(countries) ?? '')
-        : null,
-    [width, countries, projection],
+    () => (width && countries && !isClose ? (geoPath(projection).digits(1)(countries) ?? '') : null),
+    [width, countries, projection, isClose],
   );
 
   function open(gathered: Pin[]): void {
@@ -92,7 +100,19 @@ export default function OutlineMap({ pins, height, joined, onSelect }: MapProps)
                 />
               )}
             </Svg>
-            {clustersOf(pins, projection, size).map(({ x, y, pins: gathered }) => (
+            {isClose &&
+              clusters.map(({ x, y, pins: [{ id, title }] }) => (
+                <Text
+                  key={id}
+                  aria-hidden
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                  style={[styles.name, nameBeside(x, y, width)]}
+                >
+                  {title}
+                </Text>
+              ))}
+            {clusters.map(({ x, y, pins: gathered }) => (
               <PinMarker
                 key={gathered[0].id}
                 pins={gathered}
@@ -113,4 +133,5 @@ export default function OutlineMap({ pins, height, joined, onSelect }: MapProps)
 const styles = StyleSheet.create({
   map: { borderRadius: radius.card, overflow: 'hidden' },
   pin: { position: 'absolute' },
+  name: { position: 'absolute', fontSize: 13, lineHeight: 18, fontWeight: '600' },
 });

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import ListLayout from '@/components/common/ListLayout';
 import Notice from '@/components/common/Notice';
 import SegmentedHeader from '@/components/common/SegmentedHeader';
-import TextField from '@/components/common/TextField';
 import CourseCard from '@/components/Course/CourseCard';
 import CourseCredits from '@/components/Course/CourseCredits';
+import CourseSearchField from '@/components/Course/CourseSearchField';
 import LocationHint from '@/components/Course/LocationHint';
 import NewCourseDialog from '@/components/Course/NewCourseDialog';
 import { useCourseSearch, useFavouriteCourses, usePlayedCourses } from '@/hooks/useCourseLists';
@@ -79,18 +79,7 @@ export default function CoursesScreen({ navigation }: ScreenProps<'Courses'>): R
         pinned={
           <>
             <SegmentedHeader<Segment> segments={SEGMENTS} value={segment} onChange={setSegment} />
-            {searching && (
-              <TextField
-                hideLabel
-                label="Search by name or town"
-                placeholder="Course or town"
-                icon="magnify"
-                autoCorrect={false}
-                maxLength={120}
-                value={typed}
-                onChangeText={setTyped}
-              />
-            )}
+            {searching && <CourseSearchField label="Search by name or town" value={typed} onChangeText={setTyped} />}
           </>
         }
         header={
