@@ -1,11 +1,11 @@
 import { countingPositions, INDEX_WINDOW } from '@golf/core/handicap/handicapIndex';
 import type { HandicapRecord, MyStatistics } from '@golf/core/schemas/statistics';
 import { weeklyStreaks } from '@golf/core/statistics/streaks';
-import { and, countDistinct, desc, eq, sql } from 'drizzle-orm';
+import { countDistinct, desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { roundPlayers, rounds } from '../rounds/tables';
 import { handicapRecords } from './tables';
-import { bestRoundId, figureColumns, played, seatsRound } from './tallies';
+import { bestRoundId, figureColumns, played, roundAndCard } from './tallies';
 
 async function latestRecords(db: Db, userId: string): Promise<HandicapRecord[]> {
   const { roundId, date, differential, indexAfter, position } = handicapRecords;
@@ -33,8 +33,8 @@ export async function myStatistics(db: Db, userId: string, today: string): Promi
         days: sql<string[] | null>`json_agg(${rounds.date})`,
       })
       .from(roundPlayers)
-      .innerJoin(rounds, seatsRound)
-      .where(and(eq(roundPlayers.userId, userId), played))
+      .innerJoin(roundAndCard, played)
+      .where(eq(roundPlayers.userId, userId))
       // The rollup's total has no season, and is there even with no rounds.
       .groupBy(sql`rollup (${season})`)
       .orderBy(sql`${season} desc nulls first`),

@@ -9,7 +9,7 @@ import type { Db } from '../database/database';
 import { requirePerson } from '../friends/people';
 import { roundPlayers, rounds } from '../rounds/tables';
 import { handicapRecords } from './tables';
-import { figureColumns, played, seatsRound } from './tallies';
+import { figureColumns, played, roundAndCard } from './tallies';
 
 interface Entry {
   userId: string;
@@ -28,19 +28,20 @@ const named = { userId: users.id, displayName: users.displayName };
 
 /** The index that the shared rounds alone would give each of those users, on `lastDay` if there is one. */
 async function sharedIndexes(db: Db, viewerId: string, who: SQL, lastDay?: string): Promise<Entry[]> {
+  // As a subquery of its own it is tested record by record, newest first, and so stops at the twentieth.
+  const isShared = db
+    .select({ shared: seatSharedWith(viewerId) })
+    .from(roundPlayers)
+    .innerJoin(rounds, eq(rounds.id, roundPlayers.roundId))
+    .where(and(eq(roundPlayers.userId, handicapRecords.userId), eq(roundPlayers.roundId, handicapRecords.roundId)));
   const latest = db
     .select({ differential: handicapRecords.differential })
     .from(handicapRecords)
-    .innerJoin(
-      roundPlayers,
-      and(eq(roundPlayers.userId, handicapRecords.userId), eq(roundPlayers.roundId, handicapRecords.roundId)),
-    )
-    .innerJoin(rounds, seatsRound)
     .where(
       and(
         eq(handicapRecords.userId, users.id),
         lastDay ? lte(handicapRecords.date, lastDay) : undefined,
-        seatSharedWith(viewerId),
+        sql`${isShared}`,
       ),
     )
     .orderBy(desc(handicapRecords.date), desc(handicapRecords.position))
@@ -63,8 +64,8 @@ export async function leaderboard(db: Db, viewerId: string, season: number, metr
           .select({ ...named, value: figureColumns[FIGURE_OF[metric]] })
           .from(users)
           .innerJoin(roundPlayers, eq(roundPlayers.userId, users.id))
-          .innerJoin(rounds, seatsRound)
-          .where(and(circle, between(rounds.date, firstDay, lastDay), played, seatSharedWith(viewerId)))
+          .innerJoin(roundAndCard, played)
+          .where(and(circle, between(rounds.date, firstDay, lastDay), seatSharedWith(viewerId)))
           .groupBy(users.id);
   const byName = entries
     .flatMap(({ value, ...user }) => (value === null ? [] : { ...user, value }))
@@ -81,8 +82,8 @@ export async function userPage(db: Db, viewerId: string, userId: string): Promis
     db
       .select(figureColumns)
       .from(roundPlayers)
-      .innerJoin(rounds, seatsRound)
-      .where(and(eq(roundPlayers.userId, userId), played, seatSharedWith(viewerId))),
+      .innerJoin(roundAndCard, played)
+      .where(and(eq(roundPlayers.userId, userId), seatSharedWith(viewerId))),
     sharedIndexes(db, viewerId, eq(users.id, userId)),
   ]);
   return { ...person, ...figures!, handicapIndex: index?.value ?? null };
