@@ -35,7 +35,7 @@ function iconPaths(release) {
 
 /** Writes the file that `import 'icon-paths'` stands for, and returns where it is. */
 function writeIconPaths(release) {
-  const file = path.join(__dirname, 'dist', release ? 'iconsInUse.json' : 'icons.json');
+  const file = path.join(__dirname, '.expo', release ? 'iconsInUse.json' : 'icons.json');
   mkdirSync(path.dirname(file), { recursive: true });
   writeFileSync(file, JSON.stringify(iconPaths(release)));
   return file;

@@ -10,6 +10,9 @@ test('each setting saves itself', async ({ golfer }) => {
 
   await page.getByRole('radio', { name: 'Friends' }).click();
   await page.getByRole('radio', { name: 'Metres and km' }).click();
+  await page.getByRole('button', { name: 'Name Ana' }).click();
+  await page.getByRole('textbox', { name: 'Display name' }).fill(' Ana López ');
+  await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: /Starting index/ }).click();
   await page.getByLabel('Handicap index').fill('60');
   await expect(page.getByText('Must be from +10.0 to 54.0')).toBeVisible();
@@ -19,7 +22,12 @@ test('each setting saves itself', async ({ golfer }) => {
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: /Starting index \+2\.1/ })).toBeVisible();
-  expect(await ana.get('/me')).toMatchObject({ defaultVisibility: 'friends', units: 'm', startingIndex: -2.1 });
+  expect(await ana.get('/me')).toMatchObject({
+    displayName: 'Ana López',
+    defaultVisibility: 'friends',
+    units: 'm',
+    startingIndex: -2.1,
+  });
 });
 
 test('a setting that cannot be saved says so, and stays as it was', async ({ golfer }) => {

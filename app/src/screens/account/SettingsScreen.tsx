@@ -9,6 +9,7 @@ import SectionTitle from '@/components/common/SectionTitle';
 import SegmentedHeader, { type Segment } from '@/components/common/SegmentedHeader';
 import VisibilitySelector from '@/components/common/VisibilitySelector';
 import DataDownloadButton from '@/components/Player/DataDownloadButton';
+import NameDialog from '@/components/Settings/NameDialog';
 import PermissionsCard from '@/components/Settings/PermissionsCard';
 import SignOutRow from '@/components/Settings/SignOutRow';
 import StartingIndexDialog from '@/components/Settings/StartingIndexDialog';
@@ -33,16 +34,18 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
   // One scope sends quick changes in order.
   const change = useMutation({ mutationFn: changeProfile, onError: showError, scope: { id: 'profile' } });
   const shown = { ...me, ...(change.isPending && change.variables) };
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useState<'name' | 'index' | null>(null);
+  const close = (): void => setEditing(null);
 
   return (
     <DetailLayout title="Settings">
       <Card>
+        <ListRow icon="account-outline" title="Name" detail={me.displayName} onPress={() => setEditing('name')} />
         <ListRow
           icon="golf-tee"
           title="Starting index"
           detail={me.startingIndex === null ? 'None' : formatHandicap(me.startingIndex)}
-          onPress={() => setEditing(true)}
+          onPress={() => setEditing('index')}
         />
       </Card>
 
@@ -83,7 +86,8 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         />
       </Card>
 
-      {editing && <StartingIndexDialog onDismiss={() => setEditing(false)} />}
+      {editing === 'name' && <NameDialog onDismiss={close} />}
+      {editing === 'index' && <StartingIndexDialog onDismiss={close} />}
     </DetailLayout>
   );
 }

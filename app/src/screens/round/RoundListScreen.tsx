@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import ListLayout from '@/components/common/ListLayout';
 import RoundCard from '@/components/common/RoundCard';
-import { useRoundList } from '@/hooks/useRoundList';
+import { dropLaterPages, useRoundList } from '@/hooks/useRoundList';
 import type { ScreenProps } from '@/navigation/types';
 
 export default function RoundListScreen({ navigation }: ScreenProps<'RoundList'>): ReactElement {
+  useEffect(() => dropLaterPages, []);
   return (
     <ListLayout
       title="Rounds"
