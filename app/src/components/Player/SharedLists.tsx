@@ -5,9 +5,9 @@ import ActivityCard from '@/components/Activity/ActivityCard';
 import PagedList from '@/components/common/PagedList';
 import RoundCard from '@/components/common/RoundCard';
 import SegmentedHeader from '@/components/common/SegmentedHeader';
+import TripCard from '@/components/Trip/TripCard';
 import type { ListedActivity } from '@/hooks/useActivities';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import SharedTripCard from './SharedTripCard';
 
 interface SharedListsProps {
   userId: string;
@@ -26,7 +26,7 @@ type Shared = RoundSummary | TripSummary | ListedActivity;
 
 function cardFor(item: Shared): ReactElement {
   if ('players' in item) return <RoundCard round={item} />;
-  return 'organiserId' in item ? <SharedTripCard trip={item} /> : <ActivityCard activity={item} />;
+  return 'organiserId' in item ? <TripCard trip={item} /> : <ActivityCard activity={item} />;
 }
 
 /** Another user's rounds, trips and activities, as far as the viewer may see them. */
