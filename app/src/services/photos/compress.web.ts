@@ -13,8 +13,9 @@ async function toJpeg(source: CanvasImageSource, size: Size): Promise<string> {
   context.fillStyle = brand.white;
   context.fillRect(0, 0, size.width, size.height);
   context.drawImage(source, 0, 0, size.width, size.height);
-  const jpeg = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, 'image/jpeg', 0.85));
-  return URL.createObjectURL(jpeg!);
+  // Chromium's `toBlob` waits for an idle page, for up to seven seconds a photo.
+  const jpeg = await fetch(canvas.toDataURL('image/jpeg', 0.85));
+  return URL.createObjectURL(await jpeg.blob());
 }
 
 /** The browser decodes off the main thread and turns the photo upright, where the manipulator resizes in script. */
