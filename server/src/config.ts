@@ -20,13 +20,21 @@ const origin = webAddress
   )
   .transform((address) => new URL(address).origin);
 
+const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(3000),
   /** The address that people open, where a proxy stands in front. */
   PUBLIC_URL: origin.optional(),
   /** The addresses or ranges of the proxies whose X-Forwarded-For is believed. */
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxyAddress.safeParse(entry.trim()).success),
+      'must be "loopback", or addresses or ranges with commas between them',
+    )
+    .optional(),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
     .string()
@@ -37,14 +45,16 @@ const settings = z.object({
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
     .default('warn'),
 
-  /** Kept exactly as given, since a token's issuer must match it character for character. */
-  OIDC_ISSUER: z.url({ protocol: /^https?$/, error: 'must be an address that starts with https://' }).optional(),
+  OIDC_ISSUER: webAddress.optional(),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_CLIENT_SECRET: z.string().optional(),
   /** The provider's name on the sign-in button. */
   OIDC_NAME: z.string().optional(),
   /** Lets the stand-in sign-in answer beyond this machine, to those who hold the key. */
-  STAND_IN_KEY: z.string().min(16, 'must be at least 16 characters').optional(),
+  STAND_IN_KEY: z
+    .string()
+    .regex(/^[\w-]{16,200}$/, 'must be at least 16 letters or digits')
+    .optional(),
   /** The live-reloading bundler's address, whose pages may call this server. */
   DEV_ORIGIN: origin.optional(),
 

@@ -1,31 +1,66 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { hash, randomBytes } from 'node:crypto';
 import type { Db } from '../database/database';
 import { HttpError } from '../http/errors';
 import { sessions } from './tables';
 
+/** A session ends after this long unused. Use renews it, at most once a day. */
+export const SESSION_DAYS = 90;
+const daysAhead = (days: number) => sql.raw(`now() + interval '${days} days'`);
+
+const digest = (token: string): string => hash('sha256', token);
+
 export async function createSession(db: Db, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.insert(sessions).values({ tokenHash: hash('sha256', token), userId, expiresAt: sql`now() + '90 days'` });
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), sql`${sessions.expiresAt} < now()`));
+  await db.insert(sessions).values({ tokenHash: digest(token), userId, expiresAt: daysAhead(SESSION_DAYS) });
   return token;
 }
 
-export async function sessionUser(db: Db, token: string): Promise<string | null> {
-  const [session] = await db
-    .select({ userId: sessions.userId })
+export async function revokeSession(db: Db, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, digest(token)));
+}
+
+function prepareLookUp(db: Db) {
+  return db
+    .select({ userId: sessions.userId, renew: sql<boolean>`${sessions.expiresAt} < ${daysAhead(SESSION_DAYS - 1)}` })
     .from(sessions)
-    .where(and(eq(sessions.tokenHash, hash('sha256', token)), gt(sessions.expiresAt, sql`now()`)));
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
+    .prepare('session_user');
+}
+
+const lookUps = new WeakMap<Db, ReturnType<typeof prepareLookUp>>();
+
+/** Whose session a token is. Nothing is cached, so a revoked session ends at once on every server. */
+export async function sessionUser(db: Db, token: string): Promise<string | null> {
+  if (!lookUps.has(db)) lookUps.set(db, prepareLookUp(db));
+  const tokenHash = digest(token);
+  const [session] = await lookUps.get(db)!.execute({ tokenHash });
+  if (session?.renew) {
+    await db
+      .update(sessions)
+      .set({ expiresAt: daysAhead(SESSION_DAYS) })
+      .where(eq(sessions.tokenHash, tokenHash));
+  }
   return session?.userId ?? null;
+}
+
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
+export function signedOut(): HttpError {
+  return new HttpError(401, 'unauthorised', 'Sign in again');
 }
 
 export function requireSessions(app: FastifyInstance): void {
   app.decorateRequest('userId', '');
   app.addHook('onRequest', async (request) => {
     if (request.is404 || request.routeOptions.config.public) return;
-    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const token = bearerToken(request);
     const userId = token && (await sessionUser(app.db, token));
-    if (!userId) throw new HttpError(401, 'unauthorised', 'Sign in again');
+    if (!userId) throw signedOut();
     request.userId = userId;
   });
 }

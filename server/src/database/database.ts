@@ -6,6 +6,8 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 
 export interface Database {
   db: Db;
+  /** Applies those of a folder's migrations that the database lacks. */
+  migrate: (migrationsFolder: string) => Promise<void>;
   close: () => Promise<void>;
 }
 

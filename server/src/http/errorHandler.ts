@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { sqlState } from '../database/database';
@@ -6,21 +7,39 @@ import { badInput, conflict, HttpError } from './errors';
 /** Raised by the triggers in migrations/0001_locking.sql. */
 const ROUND_LOCKED = 'GL001';
 const UNIQUE_VIOLATION = '23505';
+const FOREIGN_KEY_VIOLATION = '23503';
+/** A lost connection, a deadlock, a full server or a shutdown: the same request may well succeed in a moment. */
+const PASSING_FAULT = /^(08|40|53|57P|E[A-Z]{4})/;
 
-function explain(error: FastifyError): HttpError | null {
+function explain(error: FastifyError, request: FastifyRequest): HttpError | null {
   if (error instanceof HttpError) return error;
   const issue = hasZodFastifySchemaValidationErrors(error) && error.validation[0];
   if (issue) return badInput(issue.instancePath.slice(1).replaceAll('/', '.') || 'body', issue.message ?? 'Not valid');
+
   if (sqlState(error) === ROUND_LOCKED) return conflict('round_locked', 'The round is locked');
   if (sqlState(error) === UNIQUE_VIOLATION) return conflict('conflict', 'That id or entry is already in use');
+  if (sqlState(error) === FOREIGN_KEY_VIOLATION)
+    return conflict('conflict', 'Something this refers to was just deleted');
+
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new HttpError(413, 'too_large', `The request is over the limit of ${request.routeOptions.bodyLimit} bytes`);
+  }
+  if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') return badInput('body', 'Must be sent as application/json');
   if (error.statusCode && error.statusCode < 500) return new HttpError(error.statusCode, 'bad_request', error.message);
   return null;
 }
 
+function serverFault(error: FastifyError): HttpError {
+  const passing = error instanceof DrizzleQueryError && PASSING_FAULT.test(sqlState(error) ?? '08');
+  return passing
+    ? new HttpError(503, 'unavailable', 'The server is not answering. Try again in a moment.')
+    : new HttpError(500, 'server_error', 'The server failed. Try again.');
+}
+
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const known = explain(error);
-  // Drizzle's own message holds the query's parameters, so only its cause is logged.
-  if (!known) request.log.error({ err: error.cause ?? error }, 'Request failed');
-  const { status, code, message, field } = known ?? new HttpError(500, 'server_error', 'The server failed. Try again.');
-  void reply.code(status).send({ error: { code, message, field } });
+  const known = explain(error, request);
+  if (!known) request.log.error({ req: request, err: error }, 'Request failed');
+  const { status, code, message, field } = known ?? serverFault(error);
+  void reply.code(status).type('application/json').header('cache-control', 'no-store');
+  void reply.send({ error: { code, message, field } });
 }

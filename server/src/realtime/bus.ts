@@ -8,6 +8,8 @@ export interface BusListener {
   onMessage: (message: BusMessage) => void;
   /** Messages may have been missed, so every phone must catch up. */
   onGap: () => void;
+  /** Another server is gone, perhaps between a commit and its event. Sockets here are sound, but should catch up. */
+  onPeerLost?: () => void;
 }
 
 /** Carries messages to the other servers on the same database. */
@@ -16,6 +18,8 @@ export interface Bus {
   close: () => Promise<void>;
 }
 
-export async function openBus(_config: Config, _listener: BusListener): Promise<Bus> {
+export async function openBus({ DATABASE_URL }: Config, listener: BusListener): Promise<Bus> {
+  if (DATABASE_URL) return (await import('../database/channel')).openChannel(DATABASE_URL, listener);
+  // The embedded database has one server.
   return { send: () => undefined, close: async () => undefined };
 }
