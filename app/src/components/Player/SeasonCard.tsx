@@ -1,4 +1,3 @@
-import { counted } from '@golf/core/scoring/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
@@ -18,7 +17,7 @@ export default function SeasonCard(): ReactElement {
   const figures = [
     { label: 'Rounds', value: data && (season?.rounds ?? 0) },
     { label: 'Average', value: season?.averageScore?.toFixed(1) },
-    { label: 'Streak', value: data && counted(data.currentStreak, 'week') },
+    { label: 'Week streak', value: data?.currentStreak },
   ];
   return (
     <Card

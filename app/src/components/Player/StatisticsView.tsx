@@ -1,5 +1,4 @@
 import type { MyStatistics } from '@golf/core/schemas/statistics';
-import { counted } from '@golf/core/scoring/format';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import Card from '@/components/common/Card';
@@ -38,12 +37,12 @@ export default function StatisticsView({ statistics }: StatisticsViewProps): Rea
       <HandicapCard statistics={statistics} />
       <SeasonSelector season={season} earliest={earliest} onChange={setSeason} />
       <SummaryCard summary={seasons.find((summary) => summary.season === season)} />
-      <SectionTitle>Weekly streak</SectionTitle>
+      <SectionTitle>Streaks, in weeks</SectionTitle>
       <Card>
         <FigureGrid
           figures={[
-            { label: 'Current', value: counted(statistics.currentStreak, 'week') },
-            { label: 'Longest', value: counted(statistics.longestStreak, 'week') },
+            { label: 'Current', value: statistics.currentStreak },
+            { label: 'Longest', value: statistics.longestStreak },
           ]}
         />
       </Card>

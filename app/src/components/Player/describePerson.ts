@@ -1,3 +1,4 @@
+import { countryName } from '@golf/core/countries';
 import type { Person, Relation } from '@golf/core/schemas/friend';
 
 const RELATIONS: Record<Relation, string | null> = {
@@ -8,7 +9,7 @@ const RELATIONS: Record<Relation, string | null> = {
   friends: 'Friend',
 };
 
-/** "Friend · IE". The country helps to tell namesakes apart. */
+/** "Friend · Ireland". The country helps to tell namesakes apart. */
 export function describePerson({ relation, country }: Person): string {
-  return [RELATIONS[relation], country].filter(Boolean).join(' · ');
+  return [RELATIONS[relation], country && countryName(country)].filter(Boolean).join(' · ');
 }
