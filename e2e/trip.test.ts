@@ -125,9 +125,9 @@ test('an organiser plans a trip from nothing', async ({ golfer }) => {
     if (round === 1) await button(page, 'Done').click();
   }
 
-  await button(page, 'Mix all 2 rounds').click();
+  await button(page, 'Mix both rounds').click();
   await expect(page.getByText(/repeat pairings over 2 rounds/)).toBeVisible();
-  await expect(button(page, 'Mix all 2 rounds')).toBeEnabled();
+  await expect(button(page, 'Mix both rounds')).toBeEnabled();
   const players = (group: string) => page.getByRole('group', { name: group }).getByRole('checkbox');
   const [first, second] = [
     await players('Group 1').first().textContent(),

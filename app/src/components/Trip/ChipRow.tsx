@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import ChoiceChip from '@/components/common/ChoiceChip';
 import type { Segment } from '@/components/common/SegmentedHeader';
 import { spacing } from '@/theme';
@@ -11,11 +11,17 @@ interface ChipRowProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** How much of the row shows before a chip that starts out chosen. */
+const LEAD_IN = 160;
+
 /** One choice among any number, on a line that scrolls sideways to the edges of the screen. */
 export default function ChipRow<Value extends string>(props: ChipRowProps<Value>): ReactElement {
   const { label, choices, value, onChange } = props;
+  const row = useRef<ScrollView>(null);
+  const reveal = (x: number): void => row.current?.scrollTo({ x: Math.max(0, x - LEAD_IN), animated: false });
   return (
     <ScrollView
+      ref={row}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -25,14 +31,15 @@ export default function ChipRow<Value extends string>(props: ChipRowProps<Value>
       contentContainerStyle={styles.chips}
     >
       {choices.map((choice) => (
-        <ChoiceChip
-          key={choice.value}
-          exclusive
-          label={choice.label}
-          icon={choice.icon}
-          chosen={choice.value === value}
-          onPress={() => onChange(choice.value)}
-        />
+        <View key={choice.value} onLayout={({ nativeEvent }) => choice.value === value && reveal(nativeEvent.layout.x)}>
+          <ChoiceChip
+            exclusive
+            label={choice.label}
+            icon={choice.icon}
+            chosen={choice.value === value}
+            onPress={() => onChange(choice.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -1,6 +1,7 @@
 import type { Visibility } from '@golf/core/schemas/common';
 import { tripInput, type Trip } from '@golf/core/schemas/trip';
 import { counted } from '@golf/core/scoring/format';
+import { MAX_TRIP_DAYS } from '@golf/core/trips/limits';
 import { dayAfter, daysBetween } from '@golf/core/trips/localTime';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,8 +34,11 @@ interface TripValues {
   endDate: string;
   timeZone: string | null;
   visibility: Visibility;
-  moveItems: boolean;
+  /** Null until the organiser says. */
+  moveItems: boolean | null;
 }
+
+const USUAL_DAYS = 3;
 
 const VISIBILITY_HINTS = {
   private: 'Only those on the trip can see it.',
@@ -43,12 +47,12 @@ const VISIBILITY_HINTS = {
 };
 
 function valuesOf({ name, locationName, lat, lng, startDate, endDate, timeZone, visibility }: Trip): TripValues {
-  return { name, place: { name: locationName, lat, lng }, startDate, endDate, timeZone, visibility, moveItems: true };
+  return { name, place: { name: locationName, lat, lng }, startDate, endDate, timeZone, visibility, moveItems: null };
 }
 
 function blankValues(visibility: Visibility): TripValues {
-  const dates = { startDate: today(), endDate: dayAfter(today(), 2) };
-  return { name: '', place: null, ...dates, timeZone: null, visibility, moveItems: false };
+  const dates = { startDate: today(), endDate: dayAfter(today(), USUAL_DAYS - 1) };
+  return { name: '', place: null, ...dates, timeZone: null, visibility, moveItems: null };
 }
 
 export default function TripForm({ trip, onSaved }: TripFormProps): ReactElement {
@@ -68,16 +72,19 @@ export default function TripForm({ trip, onSaved }: TripFormProps): ReactElement
     onSubmit: async (input): Promise<void> =>
       onSaved(await (trip ? changeTrip(id, { ...input, moveItems: shift !== 0 && moveItems }) : createTrip(input))),
   });
-  const { place, startDate, endDate, timeZone, visibility, moveItems }: TripValues = form.values;
+  const { place, startDate, endDate, timeZone, visibility, moveItems: chosenToMove }: TripValues = form.values;
   const point = place && pointOf(place);
   const days = daysBetween(startDate, endDate) + 1;
-  // A trip that only gains or loses days at its start has not moved.
-  const shift = trip?.items.length && endDate !== trip.endDate ? daysBetween(trip.startDate, startDate) || 0 : 0;
+  const savedDays = trip ? daysBetween(trip.startDate, trip.endDate) + 1 : USUAL_DAYS;
+  const shift = trip?.items.length ? daysBetween(trip.startDate, startDate) || 0 : 0;
+  // A trip that keeps its length has moved. One that gains or loses days has not.
+  const moveItems = chosenToMove ?? days === savedDays;
 
   function changeStart(day: string): void {
-    // A browser reports each digit of a year as it is typed, so only a plausible day drags the last one along.
-    const overtakes = day > endDate && day < '2200' && days > 0;
-    form.set(overtakes ? { startDate: day, endDate: dayAfter(day, days - 1) } : { startDate: day });
+    // A browser reports each digit of a year as it is typed, so the length may be nonsense for a moment.
+    const length = days > 0 && days <= MAX_TRIP_DAYS ? days : savedDays;
+    const overtakes = day > endDate && tripInput.shape.startDate.safeParse(day).success;
+    form.set(overtakes ? { startDate: day, endDate: dayAfter(day, length - 1) } : { startDate: day });
   }
 
   return (

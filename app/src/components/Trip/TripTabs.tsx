@@ -65,7 +65,8 @@ export default function TripTabs({ trip, refetch, tab: wanted, onTab }: TripTabs
     (teeTime.status === 'draft'
       ? { label: 'Start my group', onPress: startGroup }
       : { label: 'Enter scores', onPress: openCard });
-  useOfferNextStep(step);
+  // Once the group is out, the centre button's own steps take over, up to locking the round.
+  useOfferNextStep(teeTime?.status === 'draft' ? step : null);
   useLivePosts(trip.id);
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import DetailLayout from '@/components/common/DetailLayout';
 import Notice from '@/components/common/Notice';
 import InvitationCard from '@/components/Trip/InvitationCard';
@@ -8,11 +8,17 @@ import { useTrip } from '@/hooks/useTrip';
 import { goBack } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/types';
 import { hasStatus } from '@/services/api/client';
+import { forgetTrip } from '@/services/api/trips';
 import { takesPart } from '@/utils/tripPlan';
 
 export default function TripScreen({ route, navigation }: ScreenProps<'Trip'>): ReactElement {
-  const query = useTrip(route.params.tripId);
-  const trip = hasStatus(query.error, 404) ? undefined : query.data;
+  const { tripId } = route.params;
+  const query = useTrip(tripId);
+  const gone = hasStatus(query.error, 404);
+  const trip = gone ? undefined : query.data;
+
+  // Otherwise the stored copy of a deleted trip would show again with no signal.
+  useEffect(() => (gone ? () => void forgetTrip(tripId) : undefined), [gone, tripId]);
 
   if (trip && takesPart(trip)) {
     return (

@@ -44,10 +44,10 @@ export default function Leaderboard({ trip, results }: LeaderboardProps): ReactE
   const uncounted = results.days.filter(({ counted }) => !counted).map(({ day }) => formatDay(day));
   const periodName = chosen ? formatDay(chosen.day) : 'Overall';
 
-  if (!results.players.some(({ days }) => days.some(({ holesPlayed }) => holesPlayed > 0))) {
-    const message = takesPart(trip) ? 'Every group’s scores arrive here live, hole by hole.' : undefined;
-    return <EmptyState icon="podium" title="No scores yet" message={message} />;
-  }
+  const message = takesPart(trip) ? 'Every group’s scores arrive here live, hole by hole.' : undefined;
+  const noScores = <EmptyState icon="podium" title="No scores yet" message={message} />;
+  if (results.days.length === 0) return noScores;
+  const scored = rows.some(({ holesPlayed }) => holesPlayed > 0);
 
   const periods = results.days.map(({ day, counted }) => ({
     value: day,
@@ -78,7 +78,7 @@ export default function Leaderboard({ trip, results }: LeaderboardProps): ReactE
         <View style={shared.grow}>
           <SegmentedHeader choiceLabel="Scores" segments={METRICS} value={metric} onChange={setMetric} />
         </View>
-        {takesPart(trip) && (
+        {takesPart(trip) && scored && (
           <View style={styles.exports}>
             <IconAction icon="image-outline" label="Share the standings" onPress={() => setSharing(true)} />
             <IconAction icon="download" label="Export results as CSV" onPress={() => exportCsv.mutate()} />
@@ -96,7 +96,11 @@ export default function Leaderboard({ trip, results }: LeaderboardProps): ReactE
       {chosen?.counted === false && !isOrganiser(trip) && (
         <Notice>This day does not count towards the overall board or the cup.</Notice>
       )}
-      <BoardTable label={`${periodName}, ${metric}`} rows={rows} myId={trip.myMemberId} onPress={setPlayerId} />
+      {scored ? (
+        <BoardTable label={`${periodName}, ${metric}`} rows={rows} myId={trip.myMemberId} onPress={setPlayerId} />
+      ) : (
+        noScores
+      )}
       {notes.map((note) => note && <Muted key={note}>{note}</Muted>)}
       {player && <PlayerDialog trip={trip} player={player} onDismiss={() => setPlayerId(null)} />}
       {sharing && (

@@ -1,5 +1,6 @@
 import type { Trip } from '@golf/core/schemas/trip';
 import { counted } from '@golf/core/scoring/format';
+import { shortName } from '@golf/core/scoring/names';
 import { repeatedPairs, sitOut, type Groups } from '@golf/core/trips/groups';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -99,7 +100,7 @@ export default function FoursomesEditor({ trip, sheetId, onSheet }: FoursomesEdi
       footer={
         selected && (
           <Notice icon="swap-horizontal" action={benchAction || undefined}>
-            Tap who swaps with {selected.name}
+            Tap who swaps with {shortName(selected, trip.members)}
           </Notice>
         )
       }

@@ -2,6 +2,7 @@ import { rulesOf } from '@golf/core/games/registry';
 import type { Trip } from '@golf/core/schemas/trip';
 import type { TeeSheet } from '@golf/core/schemas/tripItinerary';
 import { counted, listed } from '@golf/core/scoring/format';
+import { shortName } from '@golf/core/scoring/names';
 import { gamesLeftOut } from '@golf/core/trips/games';
 import { addToGroup, swapMembers, type Groups, type RepeatedPair } from '@golf/core/trips/groups';
 import { MAX_GROUP_SIZE, MAX_GROUPS } from '@golf/core/trips/limits';
@@ -32,7 +33,8 @@ export default function GroupBoard(props: GroupBoardProps): ReactElement {
   const { colors } = useAppTheme();
   const resting = sittingOut(trip, groups).map(({ id }) => id);
   const lastStarted = sheet.groups.findLastIndex(hasStarted);
-  const namesOf = (memberIds: string[]): string => listed(membersWithIds(trip, memberIds).map(({ name }) => name));
+  const namesOf = (memberIds: string[]): string =>
+    listed(membersWithIds(trip, memberIds).map((member) => shortName(member, trip.members)));
 
   function tap(memberId: string): void {
     if (selectedId === null) onSelect(memberId);

@@ -60,7 +60,7 @@ export default function ProposalButtons({
   return (
     <View style={shared.wrap}>
       <PillButton
-        label={open.length > 1 ? `Mix all ${open.length} rounds` : 'Mix the groups'}
+        label={['Mix the groups', 'Mix both rounds'][open.length - 1] ?? `Mix all ${open.length} rounds`}
         icon="shuffle-variant"
         tone="tonal"
         busy={propose.isPending}

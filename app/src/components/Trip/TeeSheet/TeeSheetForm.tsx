@@ -109,7 +109,7 @@ export default function TeeSheetForm({ trip, sheet, day }: TeeSheetFormProps): R
           onChange={(firstTime) => set({ firstTime })}
         />
         <NumberStepper
-          label="Minutes between groups"
+          label="Minutes apart"
           value={values.intervalMinutes}
           min={0}
           max={MAX_INTERVAL_MINUTES}
@@ -147,4 +147,4 @@ export default function TeeSheetForm({ trip, sheet, day }: TeeSheetFormProps): R
   );
 }
 
-const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, first: { flexGrow: 1, flexBasis: 125 } });
+const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, first: { flexGrow: 1, flexBasis: 150 } });
