@@ -7,13 +7,20 @@ import type { Database } from './database';
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
+/** The defaults suit spinning disks and long reports: they scan whole tables and compile queries that take 10 ms. */
+const PLANNER_SETTINGS = '-c jit=off -c random_page_cost=1.1';
 
 export function connectionOptions(connectionString: string): pg.ClientConfig {
   return { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
 }
 
 export async function connectPostgres(url: string): Promise<Database> {
-  const pool = new pg.Pool({ ...connectionOptions(url), max: POOL_SIZE, idleTimeoutMillis: IDLE_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    ...connectionOptions(url),
+    options: PLANNER_SETTINGS,
+    max: POOL_SIZE,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+  });
   const overClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
 
   // A dropped connection fails its own query and leaves the pool. With no listener it would end the process too.
