@@ -20,6 +20,8 @@ export interface Hub {
 export async function openHub(config: Config): Promise<Hub> {
   const sockets = new Map<string, Set<WebSocket>>();
 
+  const everySocket = (): WebSocket[] => [...sockets.values()].flatMap((own) => [...own]);
+
   function deliver(message: BusMessage): void {
     const text = 'event' in message ? JSON.stringify(message.event) : null;
     for (const userId of new Set(message.userIds)) {
@@ -33,7 +35,9 @@ export async function openHub(config: Config): Promise<Hub> {
 
   const bus = await openBus(config, {
     onMessage: deliver,
-    onGap: () => sockets.forEach((own) => own.forEach((socket) => socket.close(SERVICE_RESTART_CLOSE))),
+    onGap: () => everySocket().forEach((socket) => socket.close(SERVICE_RESTART_CLOSE)),
+    // A phone catches up at every `ready`.
+    onPeerLost: () => everySocket().forEach((socket) => socket.send(JSON.stringify({ type: 'ready' }))),
   });
 
   function broadcast(message: BusMessage): void {
