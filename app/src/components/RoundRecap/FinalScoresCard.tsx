@@ -1,0 +1,108 @@
+import { formatHandicap } from '@golf/core/handicap/handicapText';
+import type { PlayerResult } from '@golf/core/schemas/results';
+import type { Round, RoundPlayer } from '@golf/core/schemas/round';
+import { counted, formatToPar } from '@golf/core/scoring/format';
+import { teeOf } from '@golf/core/scoring/holes';
+import { playerResult } from '@golf/core/scoring/playerResult';
+import { rankBy } from '@golf/core/scoring/ranking';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import Card from '@/components/common/Card';
+import Muted from '@/components/common/Muted';
+import SectionTitle from '@/components/common/SectionTitle';
+import { shared } from '@/styles/shared';
+import { spacing, useAppTheme } from '@/theme';
+
+interface FinalScoresCardProps {
+  round: Round;
+}
+
+function detailsOf(round: Round, player: RoundPlayer, result: PlayerResult): string[] {
+  const details = [
+    player.courseHandicap !== null && `Course handicap ${formatHandicap(player.courseHandicap, 'course')}`,
+    round.tees.length > 1 && `${teeOf(round, player).name} tee`,
+    player.withdrawn && 'Withdrew',
+    !result.complete && counted(result.holesPlayed, 'hole'),
+    result.putts !== null && counted(result.putts, 'putt'),
+  ];
+  return details.filter((detail) => detail !== false);
+}
+
+export default function FinalScoresCard({ round }: FinalScoresCardProps): ReactElement {
+  const { colors } = useAppTheme();
+  const [byNet, setByNet] = useState(false);
+  const results = round.players.map((player) => ({ player, result: playerResult(round, player) }));
+  const hasNet = results.some(({ result }) => result.net !== null);
+  const board = rankBy(results, ({ player, result }) => {
+    const toPar = byNet ? result.netToPar : result.toPar;
+    return toPar === null ? null : [Number(player.withdrawn), toPar];
+  });
+  const order = { label: byNet ? 'Rank by gross' : 'Rank by net', icon: 'sort', onPress: () => setByNet(!byNet) };
+
+  return (
+    <>
+      <SectionTitle action={hasNet && board.length > 1 ? order : undefined}>Final scores</SectionTitle>
+      <Card style={styles.card}>
+        <View aria-hidden style={[shared.row, styles.headings]}>
+          {['Gross', 'To par', ...(hasNet ? ['Net'] : [])].map((heading) => (
+            <Muted key={heading} maxFontSizeMultiplier={1.2} style={[styles.figure, styles.heading]}>
+              {heading}
+            </Muted>
+          ))}
+        </View>
+        {board.map(({ item: { player, result }, rank }) => {
+          const leads = rank === 1 && board.length > 1;
+          const details = detailsOf(round, player, result);
+          const gross = result.gross === null ? '–' : `${result.gross}${result.pickedUp ? '*' : ''}`;
+          const toPar = result.toPar === null ? '–' : formatToPar(result.toPar);
+          const spoken = [
+            `${rank ?? 'Unranked'}. ${player.name}`,
+            `gross ${gross}`,
+            toPar,
+            ...(result.net === null ? [] : [`net ${result.net}`]),
+            ...details,
+          ];
+          return (
+            <View key={player.id} accessible role="group" aria-label={spoken.join(', ')} style={shared.row}>
+              <View style={[styles.rank, { backgroundColor: leads ? colors.leader : colors.surfaceVariant }]}>
+                {leads ? (
+                  <Icon source="crown" size={18} color={colors.onLeader} />
+                ) : (
+                  <Text maxFontSizeMultiplier={1.2}>{rank ?? '–'}</Text>
+                )}
+              </View>
+              <View style={shared.grow}>
+                <Text variant="bodyLarge" numberOfLines={2} style={shared.bold}>
+                  {player.name}
+                </Text>
+                {details.length > 0 && <Muted style={styles.heading}>{details.join(' · ')}</Muted>}
+              </View>
+              {[gross, toPar, ...(hasNet ? [result.net ?? '–'] : [])].map((figure, column) => (
+                <Text
+                  key={column}
+                  variant="bodyLarge"
+                  maxFontSizeMultiplier={1.2}
+                  style={[styles.figure, shared.figures, column === (byNet ? 2 : 0) && shared.bold]}
+                >
+                  {figure}
+                </Text>
+              ))}
+            </View>
+          );
+        })}
+        {results.some(({ result }) => result.pickedUp) && (
+          <Muted>* Includes a pick-up, counted as the most that the hole allows.</Muted>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, gap: spacing.md },
+  headings: { justifyContent: 'flex-end', marginBottom: -spacing.sm },
+  heading: { fontSize: 12, lineHeight: 16 },
+  figure: { width: 40, textAlign: 'right' },
+  rank: { width: 28, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,83 @@
+import type { HolesPlayed } from '@golf/core/schemas/round';
+import { holeNumbers } from '@golf/core/scoring/holes';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ChoiceChip from '@/components/common/ChoiceChip';
+import DateField from '@/components/common/DateField';
+import Field from '@/components/common/Field';
+import SegmentedHeader, { type Segment } from '@/components/common/SegmentedHeader';
+import Sheet from '@/components/common/Sheet';
+import type { RoundForm } from '@/hooks/useRoundForm';
+import { shared } from '@/styles/shared';
+
+interface HolesSelectorProps {
+  form: RoundForm;
+}
+
+const CHOICES: Segment<HolesPlayed>[] = [
+  { value: 'all', label: '18 holes' },
+  { value: 'front', label: 'Front nine' },
+  { value: 'back', label: 'Back nine' },
+];
+
+/** Which holes are played, on what day, and from which hole. */
+export default function HolesSelector({ form }: HolesSelectorProps): ReactElement {
+  const { values, errors, arrangement } = form;
+  const [choosingStart, setChoosingStart] = useState(false);
+  return (
+    <>
+      {form.course?.holes !== 9 && (
+        <SegmentedHeader
+          choiceLabel="Holes"
+          segments={CHOICES}
+          value={values.holes}
+          onChange={(holes) => form.set({ holes, startHole: holes === 'back' ? 10 : 1 })}
+        />
+      )}
+      <View style={[shared.row, styles.fields]}>
+        <DateField
+          label="Date"
+          value={values.date}
+          error={errors.date}
+          onChange={(date) => form.set({ date })}
+          style={shared.grow}
+        />
+        <Field label="Start on" error={errors.startHole}>
+          <View style={styles.start}>
+            <ChoiceChip
+              icon="flag-outline"
+              label={`Hole ${values.startHole}`}
+              accessibilityLabel={`Start on hole ${values.startHole}`}
+              disabled={!arrangement}
+              onPress={() => setChoosingStart(true)}
+            />
+          </View>
+        </Field>
+      </View>
+      {arrangement && (
+        <Sheet visible={choosingStart} title="Starting hole" onDismiss={() => setChoosingStart(false)}>
+          <View role="radiogroup" aria-label="Starting hole" style={shared.wrap}>
+            {holeNumbers(arrangement).map((startHole) => (
+              <ChoiceChip
+                key={startHole}
+                label={String(startHole)}
+                accessibilityLabel={`Hole ${startHole}`}
+                exclusive
+                chosen={startHole === values.startHole}
+                onPress={() => {
+                  form.set({ startHole });
+                  setChoosingStart(false);
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  start: { minHeight: 48, flexDirection: 'row' },
+});
