@@ -8,8 +8,6 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import ListRow from '@/components/common/ListRow';
-import Sheet from '@/components/common/Sheet';
 import { usePadKeyboard } from '@/hooks/usePadKeyboard';
 import { useStable } from '@/hooks/useStable';
 import { engine } from '@/services/sync/connection';
@@ -22,6 +20,7 @@ import Grid from './Grid';
 import LockDialog from './LockDialog';
 import NextStepBar from './NextStepBar';
 import ScorecardHeader from './ScorecardHeader';
+import ScorecardMenu from './ScorecardMenu';
 import ScorePad from './ScorePad';
 import SyncNotices from './SyncNotices';
 import WolfPrompt from './WolfPrompt';
@@ -84,7 +83,11 @@ export default function Scorecard({ round, locking, askingAgain, onLocking, onRe
 
   return (
     <View style={[shared.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
-      <ScorecardHeader courseName={round.courseName} progress={progressOf(round, hole)} onMenu={openMenu} />
+      <ScorecardHeader
+        courseName={round.courseName}
+        progress={progressOf(round, hole)}
+        onMenu={round.myVisibility ? openMenu : undefined}
+      />
       <SyncNotices roundId={roundId} />
       <GameStrip standings={standings} onOpen={openGame} />
       <Grid round={round} userId={userId} cursor={cursor} nextHole={hole} onChoose={pad.choose} />
@@ -106,18 +109,12 @@ export default function Scorecard({ round, locking, askingAgain, onLocking, onRe
         )}
       </View>
       {menuOpen && (
-        <Sheet visible title={round.courseName} onDismiss={() => setMenuOpen(false)}>
-          {mayLock && (
-            <ListRow
-              icon="lock-outline"
-              title="Lock round"
-              onPress={() => {
-                setMenuOpen(false);
-                onLocking(true);
-              }}
-            />
-          )}
-        </Sheet>
+        <ScorecardMenu
+          round={round}
+          inCharge={mayLock}
+          onLock={() => onLocking(true)}
+          onDismiss={() => setMenuOpen(false)}
+        />
       )}
       {locking && mayLock && (
         <LockDialog round={round} standings={standings} askingAgain={askingAgain} onDismiss={() => onLocking(false)} />

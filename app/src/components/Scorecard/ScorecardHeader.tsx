@@ -10,7 +10,8 @@ interface ScorecardHeaderProps {
   courseName: string;
   /** "Hole 7", or "Locked". */
   progress: string;
-  onMenu: () => void;
+  /** Left out for someone who is only watching. */
+  onMenu?: () => void;
 }
 
 function ScorecardHeader({ courseName, progress, onMenu }: ScorecardHeaderProps): ReactElement {
@@ -37,7 +38,7 @@ function ScorecardHeader({ courseName, progress, onMenu }: ScorecardHeaderProps)
         </Text>
       </View>
       <SyncBadge />
-      <IconAction icon="dots-vertical" label="Round menu" onPress={onMenu} />
+      {onMenu && <IconAction icon="dots-vertical" label="Round menu" onPress={onMenu} />}
     </View>
   );
 }
