@@ -1,3 +1,4 @@
+import { countryName } from '@golf/core/countries';
 import { kilometresBetween, pointOf } from '@golf/core/places/distance';
 import type { Units } from '@golf/core/schemas/account';
 import type { Course, TeeSet } from '@golf/core/schemas/course';
@@ -13,7 +14,7 @@ export function describeWhere(course: Course, from: Point | null | undefined, un
   const at = pointOf(course);
   const distance = from && at && formatDistance(kilometresBetween(from, at) * 1000, units);
   // A golfer's course with no town has only a guess for its country.
-  const area = course.region ?? (course.town !== null && course.country);
+  const area = course.region ?? (course.town !== null && countryName(course.country));
   return joined([joined([course.town, area !== course.town && area], ', '), distance], ' · ');
 }
 

@@ -79,7 +79,12 @@ interface WordTest {
   passes: (entry: Searchable) => boolean;
   /** An entry that passes holds at least one of these. */
   clues: string[];
+  /** And every entry that holds one passes. */
+  cluesSuffice: boolean;
 }
+
+/** Marks off an area's words, so that the start of one is not taken for the start of a name's. */
+const asArea = (words: string): string => words.replaceAll(' ', '|');
 
 function exactly(word: string): WordTest {
   // The 1 of "No. 1" is not the start of "No. 10".
@@ -87,7 +92,8 @@ function exactly(word: string): WordTest {
   const whole = ` ${shortForm(word)} `;
   return {
     passes: ({ text, area }) => text.includes(start) || text.includes(whole) || area.includes(whole),
-    clues: whole.startsWith(start) ? [start] : [start, whole],
+    clues: [start, asArea(whole), ...(whole.startsWith(start) ? [] : [whole])],
+    cluesSuffice: true,
   };
 }
 
@@ -100,15 +106,16 @@ function nearly(word: string): WordTest {
   return {
     passes: (entry) => pattern.test(entry.text) || exact.passes(entry),
     clues: [` ${front}`, back, `${front.at(-1)}${back.slice(1)}`, ...exact.clues],
+    cluesSuffice: false,
   };
 }
 
-/** Gives the entries that hold any of the clues, in order. It may give others too. */
+/** Gives the entries that hold any of the clues, in order. */
 export type Shortlist<Entry> = (clues: string[]) => readonly Entry[];
 
 /** Lays many entries out in one string, which is many times quicker to scan than they are one by one. */
 export function shortlistOf<Entry extends Searchable>(entries: readonly Entry[]): Shortlist<Entry> {
-  const lines = entries.map(({ text, area }) => text + area);
+  const lines = entries.map(({ text, area }) => text + asArea(area));
   const all = lines.join('');
   let length = 0;
   const ends = Uint32Array.from(lines, (line) => (length += line.length));
@@ -136,10 +143,11 @@ export function search<Entry extends Searchable>(entries: readonly Entry[] | Sho
     .sort((a, b) => b.length - a.length);
   const telling = all.filter((word) => !COMMON_WORDS.has(word));
   const common = all.filter((word) => COMMON_WORDS.has(word));
+  const shortlist = typeof entries === 'function' ? entries : shortlistOf(entries);
   for (const tests of [[...telling, ...common].map(exactly), telling.map(exactly), telling.map(nearly)]) {
     if (!tests[0]) break;
-    const candidates = typeof entries === 'function' ? entries(tests[0].clues) : entries;
-    const found = candidates.filter((entry) => tests.every(({ passes }) => passes(entry)));
+    const remaining = tests[0].cluesSuffice ? tests.slice(1) : tests;
+    const found = shortlist(tests[0].clues).filter((entry) => remaining.every(({ passes }) => passes(entry)));
     if (found.length > 0) return found;
   }
   return [];

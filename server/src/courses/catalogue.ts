@@ -1,5 +1,5 @@
 /** Each server searches its own copy of the catalogue in memory, and reloads it when the database's version moves. */
-import { countryName } from '../places/countryName';
+import { countryName } from '@golf/core/countries';
 import { searchText, shortlistOf, type Searchable, type Shortlist } from '@golf/core/courses/search';
 import type { Credit } from '@golf/core/schemas/place';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import { search } from '@golf/core/courses/search';
+import { search, shortlistOf } from '@golf/core/courses/search';
 import { kilometresBetween, pointOf } from '@golf/core/places/distance';
 import { date, id, instant, type Page } from '@golf/core/schemas/common';
 import type { CourseDetail, CourseQuery, FoundCourse, PlayedCourse } from '@golf/core/schemas/course';
@@ -28,11 +28,11 @@ async function withDetails<Row extends { id: string }>(
 export async function matchingCourses(db: Db, userId: string, query: string): Promise<CourseEntry[]> {
   const [catalogue, added] = await Promise.all([currentCatalogue(db), golferEntries(db, userId)]);
   if (!query) return withEntries(catalogue.entries, added);
-  return search((clues) => withEntries(catalogue.shortlist(clues), added), query);
+  return search((clues) => withEntries(catalogue.shortlist(clues), shortlistOf(added)(clues)), query);
 }
 
 /** Slots a few entries into many that are in name order, which is far quicker than sorting them all again. */
-function withEntries(sorted: readonly CourseEntry[], added: CourseEntry[]): CourseEntry[] {
+function withEntries(sorted: readonly CourseEntry[], added: readonly CourseEntry[]): CourseEntry[] {
   const all = [...sorted];
   for (const entry of added) {
     let [low, high] = [0, all.length];

@@ -1,5 +1,5 @@
 /** The world's towns and airports, from npm data packages. It loads on first use. */
-import { countryName } from './countryName';
+import { countryName } from '@golf/core/countries';
 import {
   searchText,
   shortlistOf,

@@ -1,5 +1,5 @@
-import { countryName } from './countryName';
-import { search, searchText, standardWords, wordsOf, type Searchable } from '@golf/core/courses/search';
+import { countryName } from '@golf/core/countries';
+import { search, searchText, shortlistOf, standardWords, wordsOf, type Searchable } from '@golf/core/courses/search';
 import { kilometresBetween } from '@golf/core/places/distance';
 import type { Place, PlaceResults, Point } from '@golf/core/schemas/place';
 import type { FastifyInstance } from 'fastify';
@@ -60,8 +60,9 @@ export async function builtInPlaces(db: Db, userId: string, query: string, near:
     text: searchText(town.name),
     area: searchText(town.region, town.regionCode, countryName(town.country), town.country),
   }));
+  const townsAndAdded = shortlistOf([...towns, ...added]);
   const phrase = standardWords(query).join(' ');
-  return search((clues) => [...towns, ...airports(clues), ...catalogue.shortlist(clues), ...added], query)
+  return search((clues) => [...townsAndAdded(clues), ...airports(clues), ...catalogue.shortlist(clues)], query)
     .filter((entry): entry is Entry => entry.lat !== null)
     .map((entry) => ({ entry, score: likelihood(entry, phrase, near) }))
     .sort((a, b) => b.score - a.score)

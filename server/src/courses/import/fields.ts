@@ -1,7 +1,7 @@
 /** Cleans the values that every format has. */
+import { countryName } from '@golf/core/countries';
 import { readDecimal } from '@golf/core/courses/cardFigures';
 import { wordsOf } from '@golf/core/courses/search';
-import { countryName } from '../../places/countryName';
 import { BadRow } from './record';
 
 const NO_VALUE = /^(|-+|–|—|n\/?a|#n\/a|null|none|nan|\?)$/i;

@@ -1,3 +1,0 @@
-const names = new Intl.DisplayNames('en', { type: 'region' });
-
-export const countryName = (code: string): string => names.of(code) ?? code;
