@@ -12,9 +12,9 @@ function enterDigit(pad: Pad, digit: number): void {
 
 const ACTIONS: Record<string, (pad: Pad) => void> = {
   x: (pad) => pad.pickUp(),
-  p: (pad) => pad.showKeys('putts'),
-  '+': (pad) => pad.step(1),
-  '-': (pad) => pad.step(-1),
+  p: (pad) => pad.togglePutts(),
+  '+': (pad) => pad.stepUp(),
+  '-': (pad) => pad.stepDown(),
   backspace: (pad) => pad.clear(),
   delete: (pad) => pad.clear(),
   escape: (pad) => pad.close(),

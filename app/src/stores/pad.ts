@@ -1,4 +1,4 @@
-import { cellAfter, cellsToFill, cellToResume, isSameCell, type CellPlace } from '@golf/core/rounds/nextCell';
+import { cellAfter, cellToResume, isSameCell, type CellPlace } from '@golf/core/rounds/nextCell';
 import { mayWriteFor } from '@golf/core/rounds/roles';
 import { MAX_STROKES } from '@golf/core/limits';
 import type { Round } from '@golf/core/schemas/round';
@@ -26,7 +26,9 @@ export interface Pad {
   enter: (count: number) => void;
   pickUp: () => void;
   clear: () => void;
-  step: (by: 1 | -1) => void;
+  stepUp: () => void;
+  stepDown: () => void;
+  togglePutts: () => void;
   move: (holes: number, seats: number) => void;
 }
 
@@ -50,9 +52,12 @@ export function createPad(engine: () => Engine, roundId: string, userId: string)
   /** The empty cell that the pad left for a correction, and returns to after it. */
   let left: CellPlace | null = null;
 
+  const isToFill = (round: Round, place: CellPlace): boolean =>
+    !isFilled(cellAt(round, place)) && mayEdit(round, place, userId);
+
   function goTo(cursor: CellPlace | null): void {
     const round = currentRound();
-    if (cursor && round && !isFilled(cellAt(round, cursor)) && mayEdit(round, cursor, userId)) left = cursor;
+    if (cursor && round && isToFill(round, cursor)) left = cursor;
     store.setState({ cursor, keys: 'strokes' });
   }
 
@@ -69,12 +74,22 @@ export function createPad(engine: () => Engine, roundId: string, userId: string)
     const written = write(() => value);
     const round = currentRound();
     if (!written || !round) return;
-    const returning = cellsToFill(round, userId).find((cell) => isSameCell(cell, left));
-    goTo(returning ?? cellAfter(round, userId, written));
+    goTo(left && isToFill(round, left) ? left : cellAfter(round, userId, written));
   }
 
   function writeAndStay(value: CellValue): void {
     if (write(() => value)) store.setState({ keys: 'strokes' });
+  }
+
+  /** An empty cell starts from par. */
+  function step(by: 1 | -1): void {
+    write((round, place) => {
+      const strokes = cellAt(round, place)?.strokes;
+      if (strokes) return { strokes: Math.min(MAX_STROKES, Math.max(1, strokes + by)) };
+      return {
+        strokes: parOn(teeOf(round, round.players.find(({ id }) => id === place.roundPlayerId) ?? round), place.hole),
+      };
+    });
   }
 
   return {
@@ -90,15 +105,9 @@ export function createPad(engine: () => Engine, roundId: string, userId: string)
       store.getState().keys === 'putts' ? writeAndStay({ putts: count }) : writeAndMoveOn({ strokes: count }),
     pickUp: () => writeAndMoveOn({ pickedUp: true }),
     clear: () => writeAndStay(store.getState().keys === 'putts' ? { putts: null } : { strokes: null, putts: null }),
-    step(by) {
-      write((round, place) => {
-        const strokes = cellAt(round, place)?.strokes;
-        if (strokes) return { strokes: Math.min(MAX_STROKES, Math.max(1, strokes + by)) };
-        return {
-          strokes: parOn(teeOf(round, round.players.find(({ id }) => id === place.roundPlayerId) ?? round), place.hole),
-        };
-      });
-    },
+    stepUp: () => step(1),
+    stepDown: () => step(-1),
+    togglePutts: () => store.setState(({ keys }) => ({ keys: keys === 'putts' ? 'strokes' : 'putts' })),
     move(holes, seats) {
       const round = currentRound();
       const { cursor } = store.getState();

@@ -1,5 +1,5 @@
 import type { GameStanding } from '@golf/core/games/types';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { spacing, useAppTheme } from '@/theme';
 import GameChip from './GameChip';
@@ -18,7 +18,7 @@ function latestVerdict(standings: GameStanding[]): string {
   return standings.length > 1 ? `${game.title}: ${game.verdict}` : `${game.verdict}`;
 }
 
-export default function GameStrip({ standings, onOpen }: GameStripProps): ReactElement | null {
+function GameStrip({ standings, onOpen }: GameStripProps): ReactElement | null {
   const { colors } = useAppTheme();
   if (standings.length === 0) return null;
   return (
@@ -43,6 +43,8 @@ export default function GameStrip({ standings, onOpen }: GameStripProps): ReactE
     </View>
   );
 }
+
+export default memo(GameStrip);
 
 const styles = StyleSheet.create({
   chips: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.sm },

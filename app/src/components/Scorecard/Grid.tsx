@@ -1,7 +1,7 @@
 import type { CellPlace } from '@golf/core/rounds/nextCell';
 import type { Round } from '@golf/core/schemas/round';
 import { teeOf } from '@golf/core/scoring/holes';
-import { Fragment, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Fragment, memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFramed } from '@/hooks/useFramed';
 import { useHoleBests } from '@/hooks/useHoleBests';
@@ -24,7 +24,7 @@ interface GridProps {
 }
 
 /** The card: holes as rows and players as columns, between pinned names and totals. */
-export default function Grid({ round, userId, cursor, nextHole, onChoose }: GridProps): ReactElement {
+function Grid({ round, userId, cursor, nextHole, onChoose }: GridProps): ReactElement {
   const { colors } = useAppTheme();
   const { players } = round;
   const window = useWindowDimensions();
@@ -33,9 +33,11 @@ export default function Grid({ round, userId, cursor, nextHole, onChoose }: Grid
 
   const [wantsNet, setWantsNet] = useState(false);
   const hasNet = players.some((player) => player.courseHandicap !== null && teeOf(round, player).strokeIndex);
+  const switchNet = useCallback(() => setWantsNet((wanted) => !wanted), []);
   const net = hasNet && wantsNet;
   const bests = useHoleBests(round);
-  const model = useStable(useMemo(() => cardModel(round, { userId, net, bests }), [round, userId, net, bests]));
+  const view = useMemo(() => ({ userId, net, bests }), [userId, net, bests]);
+  const model = useStable(cardModel(round, view));
   const names = useMemo(() => players.map(({ name }) => name), [players]);
 
   const scroller = useRef<ScrollView>(null);
@@ -86,10 +88,12 @@ export default function Grid({ round, userId, cursor, nextHole, onChoose }: Grid
         teeName={`${teeOf(round, round).name} tees`}
         roomy={roomy}
         net={net}
-        onSwitch={hasNet ? () => setWantsNet(!net) : undefined}
+        onSwitch={hasNet ? switchNet : undefined}
       />
     </View>
   );
 }
+
+export default memo(Grid);
 
 const styles = StyleSheet.create({ holes: { flexGrow: 1 } });

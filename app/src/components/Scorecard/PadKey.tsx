@@ -1,7 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { memo, type ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text, type ViewStyle } from 'react-native';
-import { shared } from '@/styles/shared';
 import { radius, TAP_TARGET, useAppTheme } from '@/theme';
 
 interface PadKeyProps {
@@ -44,7 +43,7 @@ function PadKey({
       style={({ pressed }) => [
         styles.key,
         { backgroundColor: disabled ? colors.surfaceDisabled : ground, borderColor: colors.outlineVariant },
-        pressed && shared.pressed,
+        pressed && { backgroundColor: colors.outlineVariant },
       ]}
     >
       <Text

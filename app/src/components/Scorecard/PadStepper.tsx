@@ -25,7 +25,7 @@ function PadStepper({ pad, strokes, pickedUp, putts, enteringPutts, disabled }: 
         name="One stroke fewer"
         tone="quiet"
         disabled={disabled || strokes === 1}
-        onPress={() => pad.step(-1)}
+        onPress={pad.stepDown}
       />
       <Text maxFontSizeMultiplier={1.2} style={[styles.strokes, { color: colors.onSurface }]}>
         {pickedUp ? 'X' : (strokes ?? '?')}
@@ -35,7 +35,7 @@ function PadStepper({ pad, strokes, pickedUp, putts, enteringPutts, disabled }: 
         name="One stroke more"
         tone="quiet"
         disabled={disabled || strokes === MAX_STROKES}
-        onPress={() => pad.step(1)}
+        onPress={pad.stepUp}
       />
       <View style={styles.putts}>
         <PadKey
@@ -43,7 +43,7 @@ function PadStepper({ pad, strokes, pickedUp, putts, enteringPutts, disabled }: 
           name={putts === null ? 'Putts' : `Putts: ${putts}`}
           tone={enteringPutts ? 'main' : 'quiet'}
           disabled={disabled}
-          onPress={() => pad.showKeys(enteringPutts ? 'strokes' : 'putts')}
+          onPress={pad.togglePutts}
         />
       </View>
     </View>

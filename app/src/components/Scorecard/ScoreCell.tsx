@@ -81,9 +81,10 @@ export default memo(ScoreCell);
 
 const styles = StyleSheet.create({
   cursor: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderWidth: 2, borderRadius: 4 },
-  mark: { width: 23, height: 23, alignItems: 'center', justifyContent: 'center', borderRadius: 2 },
+  // Every positioned view is a layer for a browser to sort at each paint, and a full card has 180 of these.
+  mark: { position: 'static', width: 23, height: 23, alignItems: 'center', justifyContent: 'center', borderRadius: 2 },
   circle: { borderRadius: 12 },
-  score: { position: 'absolute', fontSize: 16, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  score: { position: 'static', lineHeight: 18, fontSize: 16, fontWeight: '700', fontVariant: ['tabular-nums'] },
   twoDigits: { fontSize: 13 },
   dots: { position: 'absolute', top: 1, fontSize: 17, fontWeight: '700' },
   besideScore: { left: '50%', marginLeft: 13, lineHeight: 12 },

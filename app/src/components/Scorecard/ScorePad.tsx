@@ -22,11 +22,10 @@ interface ScorePadProps {
   pad: Pad;
 }
 
-// These stay as they are from tap to tap.
+// The icons stay as they are from tap to tap.
 const PadIcon = memo(IconAction);
-const Camera = memo(HoleCameraButton);
 
-export default function ScorePad({ round, player, cursor, pad }: ScorePadProps): ReactElement {
+function ScorePad({ round, player, cursor, pad }: ScorePadProps): ReactElement {
   const { colors } = useAppTheme();
   const me = useMe();
   const keys = useStore(pad.store, (state) => state.keys);
@@ -81,13 +80,15 @@ export default function ScorePad({ round, player, cursor, pad }: ScorePadProps):
           disabled={disabled}
         />
         {takesPart && <PadIcon icon="history" label="Who changed this score" onPress={showHistory} />}
-        {takesPart && <Camera roundId={round.id} hole={hole} />}
+        {takesPart && <HoleCameraButton roundId={round.id} hole={hole} />}
       </View>
       <PadKeys pad={pad} keys={keys} par={par} disabled={disabled} />
       {showingHistory && <CellHistoryDialog round={round} place={cursor} onDismiss={() => setShowingHistory(false)} />}
     </View>
   );
 }
+
+export default memo(ScorePad);
 
 const styles = StyleSheet.create({
   pad: { gap: 5 },

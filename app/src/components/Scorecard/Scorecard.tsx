@@ -4,7 +4,7 @@ import type { Round } from '@golf/core/schemas/round';
 import { cardGaps } from '@golf/core/scoring/gaps';
 import { playingOrder } from '@golf/core/scoring/holes';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -77,7 +77,9 @@ export default function Scorecard({ round, locking, askingAgain, onLocking, onRe
   const cursor = player && chosen && order.includes(chosen.hole) ? chosen : null;
   const hole = cursor?.hole ?? holeInPlay(round, userId);
 
-  const standings = useMemo(() => gameStandings(round), [round]);
+  // The score and its total paint first, and the games follow in the next frame.
+  const settled = useDeferredValue(round);
+  const standings = useMemo(() => gameStandings(settled), [settled]);
   const questions = useStable(wolfQuestions(round, standings, cursor?.hole, userId));
   const mayLock = round.hostId === userId && round.status !== 'locked';
 

@@ -6,6 +6,7 @@ import { formatToPar } from '@golf/core/scoring/format';
 import { holeNumbers, parOn, parOver, teeOf } from '@golf/core/scoring/holes';
 import { playedHoles, playerResult } from '@golf/core/scoring/playerResult';
 import { strokesByHole } from '@golf/core/scoring/strokes';
+import { shallow } from 'zustand/shallow';
 
 export interface CellModel {
   roundPlayerId: string;
@@ -82,17 +83,23 @@ function columnOf(round: Round, player: RoundPlayer, scores: HoleScore[], { user
   return { cells, nines, toPar, total: total === null ? BLANK : `${total}${result.pickedUp ? PICK_UP_MARK : ''}` };
 }
 
+const lastColumns = new WeakMap<RoundPlayer, { madeFrom: unknown[]; column: Column }>();
+
+/** A tap changes one player's column, so the others are not worked out again. */
+function latestColumnOf(round: Round, player: RoundPlayer, view: CardView): Column {
+  const scores = round.scores.filter((cell) => cell.roundPlayerId === player.id);
+  const madeFrom = [round.tees, round.holes, view, ...scores];
+  const last = lastColumns.get(player);
+  if (last && shallow(last.madeFrom, madeFrom)) return last.column;
+  const column = columnOf(round, player, scores, view);
+  lastColumns.set(player, { madeFrom, column });
+  return column;
+}
+
 export function cardModel(round: Round, view: CardView): CardModel {
   const tee = teeOf(round, round);
   const holes = holeNumbers(round);
-  const columns = round.players.map((player) =>
-    columnOf(
-      round,
-      player,
-      round.scores.filter((cell) => cell.roundPlayerId === player.id),
-      view,
-    ),
-  );
+  const columns = round.players.map((player) => latestColumnOf(round, player, view));
   const contenders = columns.map(({ toPar }, seat) => (round.players[seat]?.withdrawn ? null : toPar));
   const lowest = Math.min(...contenders.map((toPar) => toPar ?? Infinity));
   const allLevel = contenders.every((toPar) => toPar === lowest || toPar === null);

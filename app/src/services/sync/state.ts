@@ -1,5 +1,6 @@
 import type { Round } from '@golf/core/schemas/round';
 import type { HoleScore } from '@golf/core/schemas/score';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 import type { Schedule } from './backOff';
 import { roundView } from './roundView';
@@ -63,7 +64,8 @@ export function update({ store, userId }: Device, change: Partial<SyncState>, ro
   for (const roundId of new Set(roundIds)) {
     if (roundId === null) continue;
     const view = roundView(roundId, state.serverRounds[roundId], state.entries, userId);
-    if (view) rounds[roundId] = view;
+    // The server's reply to a score usually changes nothing on the card, and then nothing is redrawn.
+    if (view) rounds[roundId] = replaceEqualDeep(rounds[roundId], view);
     else delete rounds[roundId];
   }
   store.setState({ ...change, rounds });
