@@ -15,9 +15,9 @@ import { FOLDERS, inScratchFolder, ROWS_PER_BATCH, tableFile, tableNames } from 
 const countMigrations = (migrationsFolder: string): number => readMigrationFiles({ migrationsFolder }).length;
 
 /** Unpacks a backup, and returns how many migrations its tables had been through. */
-async function unpack(file: string, folder: string): Promise<number> {
+function unpack(file: string, folder: string): number {
   try {
-    await extract({ file, cwd: folder, strict: true, preserveOwner: false });
+    extract({ file, cwd: folder, sync: true, strict: true, preserveOwner: false });
     return countMigrations(join(folder, FOLDERS.migrations));
   } catch (error) {
     throw new OperatorError(`${file} is not a whole backup: ${(error as Error).message}`);
@@ -98,7 +98,7 @@ export async function restore(config: Config, file: string): Promise<string> {
   if (config.DATA_DIR === IN_MEMORY) throw new OperatorError('A restore needs a DATA_DIR on disk');
   await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 });
   return inScratchFolder(config.DATA_DIR, async (folder) => {
-    const migrations = await unpack(file, folder);
+    const migrations = unpack(file, folder);
     if (migrations > countMigrations(MIGRATIONS)) throw new OperatorError(`${file} is from a later release than this`);
 
     const { db, migrate, close } = await connectDatabase(config);

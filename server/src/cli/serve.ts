@@ -10,6 +10,7 @@ import { webAddresses } from './addresses';
 
 /** How long requests under way get to finish once the server is told to stop. */
 const DRAIN_MS = 8000;
+const NPM_LAUNCHES = ['start', 'demo', 'phone', 'npx'];
 
 const NEEDS_HTTPS = `Over plain http, a phone's browser withholds location (distances, activity tracking), the share sheet,
 installing to the home screen and reopening with no signal. Scoring, trips and photos all work.`;
@@ -46,6 +47,12 @@ function stopOnSignal(app: FastifyInstance): void {
     process.exit(0);
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, stop);
+
+  // npm passes a stop signal only to the shell that it started us with, which then ends and leaves us running.
+  const parent = process.ppid;
+  if (NPM_LAUNCHES.includes(process.env.npm_lifecycle_event ?? '')) {
+    setInterval(() => process.ppid === parent || stop(), 200).unref();
+  }
 }
 
 function announce(config: Config, port: number, showCode: boolean): void {

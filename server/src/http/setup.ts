@@ -30,6 +30,10 @@ function acceptEmptyJson(app: FastifyInstance): void {
 
 /** Closing waits for every connection, and a kept-alive one whose reply ends just after would hold it up. */
 function closeConnectionsAsTheyFinish(app: FastifyInstance): void {
+  // Node lets go of a connection that asks for an upgrade, so nothing else would close one that gets a plain reply.
+  app.addHook('onRequest', async ({ headers, socket }, reply) => {
+    if (headers.upgrade) reply.header('connection', 'close').raw.once('finish', () => socket.destroySoon());
+  });
   app.addHook('preClose', async () => {
     const timer = setInterval(() => app.server.closeIdleConnections(), 100).unref();
     app.server.once('close', () => clearInterval(timer));
