@@ -2,7 +2,18 @@ import { dayAfter, tripClock } from '@golf/core/trips/localTime';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { addItem, DAYS, startTrip, teeSheetOn } from '../server/src/testing/trips';
-import { addCourse, befriend, cardOverPar, expect, expectAccessible, PARS, score, screenshot, test } from './support';
+import {
+  addCourse,
+  befriend,
+  cardOverPar,
+  expect,
+  expectAccessible,
+  PARS,
+  playRound,
+  score,
+  screenshot,
+  test,
+} from './support';
 
 const HOTEL = { type: 'lodging', title: 'Check in', placeName: 'Harbour Hotel', lat: 56.46, lng: -2.97 };
 const INN = { type: 'meal', title: 'Welcome dinner', placeName: 'The Ship Inn', lat: 56.19, lng: -2.82 };
@@ -260,4 +271,94 @@ test('an opened trip reads offline, and a post made there arrives later', async 
   await button(ana.page, 'Delete post by Ben').click();
   await button(ana.page, 'Delete post').click();
   await expect(page.getByText('No signal on the ferry')).toHaveCount(0);
+});
+
+test('an organiser moves the dates, takes a suggestion, links a round and corrects the board', async ({ golfer }) => {
+  test.slow();
+  const [ana, ben] = [await golfer('Ana'), await golfer('Ben')];
+  const { page } = ana;
+  await befriend(ana, ben);
+  const trip = await startTrip(ana, ['Cara']);
+  await addItem(trip, HOTEL);
+  await ana.post(`${trip.path}/members`, { id: crypto.randomUUID(), userId: ben.id });
+  await playRound(ana, [ana, 'Cara'], [cardOverPar(8), cardOverPar(9)]);
+
+  await ben.page.goto(`/trip/${trip.id}`);
+  await button(ben.page, 'Decline Fife Week').click();
+  await button(ben.page, 'Decline invitation').click();
+  await expect(ben.page.getByRole('heading', { name: 'Home' })).toBeVisible();
+
+  await page.goto(`/trip/${trip.id}`);
+  await button(page, 'Trip options').click();
+  await screenshot(page, 'trip-menu');
+  await button(page, /^Edit trip/).click();
+  await page.getByLabel('First day').fill('2099-05-08');
+  await expect(page.getByRole('checkbox', { name: 'Move the itinerary 7 days later' })).toBeChecked();
+  await button(page, 'Change time zone').click();
+  await page.getByLabel('Search time zones').fill('lisbon');
+  await button(page, /^Lisbon/).click();
+  await page.getByRole('radio', { name: 'Friends' }).click();
+  await look(page, 'edit');
+  await button(page, 'Save trip').click();
+  await expect(page.getByText('Harbour Hotel')).toBeVisible();
+  expect(await ana.get(trip.path)).toMatchObject({
+    endDate: '2099-05-10',
+    timeZone: 'Europe/Lisbon',
+    visibility: 'friends',
+    items: [{ day: '2099-05-08', time: '12:00' }],
+    members: [{ name: 'Ana' }, { name: 'Cara' }],
+  });
+
+  await openTab(page, 'Planner');
+  await page.getByRole('textbox').fill('dinner');
+  await button(page, /^Suggest/).click();
+  await expect(button(page, /^Add .* itinerary/).first()).toBeVisible();
+  await look(page, 'planner');
+  await button(page, /^Add .* itinerary/)
+    .first()
+    .click();
+  await button(page, 'Add item').click();
+  await expect.poll(async () => (await ana.get(trip.path)).items).toHaveLength(2);
+
+  await openTab(page, 'Rounds');
+  await openTab(page, 'Cards');
+  await button(page, 'Link a round').click();
+  await button(page, /^Link Harbour Links/).click();
+  await expect(button(page, /^Unlink Harbour Links/)).toBeVisible();
+  await look(page, 'link');
+  await button(page, 'Back').click();
+  await expect(button(page, /^Harbour Links.*Ana 80/)).toBeVisible();
+
+  await openTab(page, 'Leaderboard');
+  await button(page, /^1, Ana, \+8/).click();
+  await look(page, 'player');
+  await button(page, 'Adjust strokes').click();
+  await button(page, 'Add a stroke').click({ clickCount: 2 });
+  await page.getByLabel('Reason').fill('Late on the tee');
+  await page.getByLabel('Trip index').fill('-3');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/Leave out the minus/)).toBeVisible();
+  await screenshot(page, 'trip-adjust');
+  await page.getByLabel('Trip index').fill('+3');
+  await button(page, 'Save').click();
+  await expect(button(page, /^2, Ana, \+10, 82 strokes.*\+2 adjusted/)).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Export results as CSV').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('Cara');
+  await button(page, 'Share the standings').click();
+  await screenshot(page, 'trip-share');
+  await button(page, 'Close').click();
+
+  await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').last().click();
+  await page.getByRole('checkbox', { name: 'This day counts' }).click();
+  await page.getByRole('radio', { name: 'Overall' }).click();
+  await expect(page.getByText(/^Not counting:/)).toBeVisible();
+
+  await button(page, 'Share a join link').click();
+  await expect(page.getByText(`/join/${trip.joinToken}`)).toBeVisible();
+  await button(page, 'Turn the link off').click();
+  await button(page, 'Turn off').click();
+  await expect(page.getByText('The join link no longer works')).toBeVisible();
+  expect((await ana.get(trip.path)).joinToken).toBeNull();
 });

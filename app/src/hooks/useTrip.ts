@@ -2,7 +2,14 @@ import type { RoundSummary } from '@golf/core/schemas/round';
 import type { Trip, TripSummary } from '@golf/core/schemas/trip';
 import type { FeedEntry } from '@golf/core/schemas/tripFeed';
 import type { TripResults } from '@golf/core/schemas/tripResults';
-import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { queryClient } from '@/services/api/queryClient';
 import { fetchTrip, fetchTripResults, tripKeys } from '@/services/api/trips';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -11,12 +18,23 @@ export function useTripList(when: 'upcoming' | 'past'): UseInfiniteQueryResult<T
   return usePagedQuery(tripKeys.list(when), '/trips', { params: { when }, offline: true });
 }
 
-export function useTrip(tripId: string): UseQueryResult<Trip> {
-  return useQuery({
+function tripQuery(tripId: string): UseQueryOptions<Trip> {
+  return {
     queryKey: tripKeys.trip(tripId),
     queryFn: ({ signal }) => fetchTrip(tripId, signal),
     meta: { offline: true },
-  });
+  };
+}
+
+export function useTrip(tripId: string): UseQueryResult<Trip> {
+  return useQuery(tripQuery(tripId));
+}
+
+/** Puts a listed trip on the phone, so that it opens at once, and with no signal even if it never was opened. */
+export function useTripAtHand(trip: TripSummary, wanted: boolean): void {
+  useEffect(() => {
+    if (wanted) void queryClient.prefetchQuery(tripQuery(trip.id));
+  }, [trip, wanted]);
 }
 
 export function useTripResults(tripId: string): UseQueryResult<TripResults> {

@@ -20,7 +20,7 @@ interface NextTeeTimeCardProps {
 
 /** Where to be, when and with whom. */
 export default function NextTeeTimeCard({ teeTime, timeZone, step }: NextTeeTimeCardProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const now = useNow();
   const { day, time, courseName, partnerNames, leave, status } = teeTime;
   const color = colors.onCardHeader;
@@ -57,7 +57,7 @@ export default function NextTeeTimeCard({ teeTime, timeZone, step }: NextTeeTime
           {leave.from}
         </Fact>
       )}
-      <PillButton icon="golf-tee" tone="tonal" style={styles.start} {...step} />
+      <PillButton icon="golf-tee" tone={dark ? 'primary' : 'tonal'} style={styles.start} {...step} />
     </View>
   );
 }

@@ -41,7 +41,13 @@ export default function SectionTabs<Value extends string>(props: SectionTabsProp
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', marginTop: -spacing.xs, paddingHorizontal: spacing.lg, borderBottomWidth: 1 },
+  tabs: {
+    flexDirection: 'row',
+    marginTop: -spacing.xs,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderBottomWidth: 1,
+  },
   tab: { flexGrow: 1, flexShrink: 1, minHeight: TAP_TARGET, justifyContent: 'center', paddingHorizontal: spacing.xs },
   label: { fontSize: 15, fontWeight: '600', textAlign: 'center' },
   underline: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: -1, height: 3, borderRadius: 2 },

@@ -8,6 +8,7 @@ import { Text } from 'react-native-paper';
 import Card from '@/components/common/Card';
 import Muted from '@/components/common/Muted';
 import { useNow } from '@/hooks/useNow';
+import { useTripAtHand } from '@/hooks/useTrip';
 import { shared } from '@/styles/shared';
 import { spacing, useAppTheme } from '@/theme';
 import { formatDayRange } from '@/utils/dates';
@@ -26,16 +27,14 @@ export default function TripCard({ trip }: TripCardProps): ReactElement {
   const now = useNow();
   const dates = formatDayRange(trip.startDate, trip.endDate);
   const progress = tripProgress(trip, now);
+  useTripAtHand(trip, progress !== null && trip.access !== 'outsider');
   const next = nextTeeTime(trip.myTeeTimes, now);
-  const teeTime =
-    next &&
-    [`${tripDayName(next.day, trip.timeZone, now)} ${next.time}`, next.courseName, leaveText(next, now)]
-      .filter(Boolean)
-      .join(' · ');
+  const teeTime = next && `${tripDayName(next.day, trip.timeZone, now)} ${next.time} · ${next.courseName}`;
+  const leaving = next?.status === 'draft' && leaveText(next, now);
 
   return (
     <Card
-      accessibilityLabel={[trip.name, trip.locationName, dates, progress, teeTime].filter(Boolean).join(', ')}
+      accessibilityLabel={[trip.name, trip.locationName, dates, progress, teeTime, leaving].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
     >
       <View style={styles.top}>
@@ -57,6 +56,7 @@ export default function TripCard({ trip }: TripCardProps): ReactElement {
           <Fact icon="golf" color={colors.primary}>
             {teeTime}
           </Fact>
+          {leaving && <Fact icon="car">{leaving}</Fact>}
         </View>
       )}
     </Card>
@@ -66,5 +66,5 @@ export default function TripCard({ trip }: TripCardProps): ReactElement {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', gap: spacing.md },
   tags: { gap: 6, marginTop: spacing.sm },
-  teeTime: { marginTop: spacing.xs, paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
+  teeTime: { gap: 6, marginTop: spacing.xs, paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
 });

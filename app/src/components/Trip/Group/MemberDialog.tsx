@@ -74,8 +74,8 @@ export default function MemberDialog({ trip, member, onDismiss }: MemberDialogPr
           </View>
         </Field>
       )}
-      {adjustment !== 0 && (
-        <TextField label="Reason" placeholder="Late on the tee" {...form.text('adjustmentReason')} />
+      {!invited && (
+        <TextField label="Reason for the adjustment" placeholder="Late on the tee" {...form.text('adjustmentReason')} />
       )}
       {id !== trip.myMemberId && (
         <View>

@@ -76,6 +76,6 @@ export default function MemberList({ trip, refetch }: MemberListProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  actions: { marginTop: spacing.sm },
+  actions: { marginTop: spacing.xs },
   members: { gap: 0, paddingVertical: spacing.sm },
 });

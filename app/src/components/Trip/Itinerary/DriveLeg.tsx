@@ -8,12 +8,14 @@ import Fact from '../Fact';
 
 interface DriveLegProps {
   to: Pick<ItineraryItem, 'driveMinutes' | 'driveEstimated' | 'lateMinutes'>;
+  /** Where it starts, if that is not the item just above. */
+  from?: string;
 }
 
 /** The drive that leads to an item, as a warning where it does not fit. */
-export default function DriveLeg({ to }: DriveLegProps): ReactElement | null {
+export default function DriveLeg({ to, from }: DriveLegProps): ReactElement | null {
   if (!to.driveMinutes) return null;
-  const drive = driveText(to.driveMinutes, to.driveEstimated);
+  const drive = driveText(to.driveMinutes, to.driveEstimated) + (from ? ` from ${from}` : '');
   return to.lateMinutes > 0 ? (
     <Notice tone="warning" icon="car-clock">
       {drive}. You would be {formatMinutes(to.lateMinutes)} late.

@@ -25,11 +25,14 @@ function ItineraryStop({ trip, stop }: ItineraryStopProps): ReactElement {
   const sheet = trip.teeSheets.find(({ id }) => id === item.teeSheetId);
   const groups = sheet?.groups.filter((group) => stop.some(({ id }) => id === group.id)) ?? [];
   const mine = groups.filter(({ memberIds }) => memberIds.some((id) => id === trip.myMemberId));
+  const earlier = trip.items.slice(0, trip.items.indexOf(item));
+  const from = earlier.findLast(({ lat }) => lat !== null);
+  const startsAbove = from === earlier.at(-1) && from?.day === item.day;
   const edit = (): void => navigation.navigate('ItineraryItem', { tripId: trip.id, itemId: item.id });
 
   return (
     <View style={shared.stack}>
-      <DriveLeg to={item} />
+      <DriveLeg to={item} from={startsAbove ? undefined : from?.placeName || from?.title} />
       {sheet ? (
         <StopCard
           item={{ ...item, title: sheet.courseName }}

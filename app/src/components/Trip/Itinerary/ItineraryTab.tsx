@@ -9,6 +9,7 @@ import PagedList from '@/components/common/PagedList';
 import PillButton from '@/components/common/PillButton';
 import type { Loadable } from '@/components/common/QueryView';
 import MediaHero from '@/components/Media/MediaHero';
+import { useFirstPaintDone } from '@/hooks/useFirstPaintDone';
 import { useNow } from '@/hooks/useNow';
 import { localTime } from '@/utils/dates';
 import { isOrganiser, stopsOf, type Stop } from '@/utils/tripPlan';
@@ -24,6 +25,8 @@ interface ItineraryTabProps {
   lead: ReactNode;
 }
 
+const FIRST_ROWS = 2;
+
 type Row = { id: string; plan: ItineraryDay } | { id: string; stop: Stop };
 
 function rowsOf(plan: ItineraryDay): Row[] {
@@ -32,6 +35,7 @@ function rowsOf(plan: ItineraryDay): Row[] {
 
 export default function ItineraryTab({ trip, refetch, lead }: ItineraryTabProps): ReactElement {
   const now = useNow();
+  const painted = useFirstPaintDone();
   const [showEarlier, setShowEarlier] = useState(false);
   const clock = tripClock(now, trip.timeZone);
   const days = useMemo(() => itineraryDays(trip), [trip]);
@@ -42,7 +46,7 @@ export default function ItineraryTab({ trip, refetch, lead }: ItineraryTabProps)
 
   return (
     <PagedList
-      query={{ data: rows, error: null, refetch }}
+      query={{ data: painted ? rows : rows.slice(0, FIRST_ROWS), error: null, refetch }}
       empty={{ title: 'Nothing planned yet' }}
       header={
         <>

@@ -2,6 +2,7 @@ import type { BoardRow } from '@golf/core/schemas/tripResults';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Card from '@/components/common/Card';
+import { useFirstPaintDone } from '@/hooks/useFirstPaintDone';
 import { shared } from '@/styles/shared';
 import { useAppTheme } from '@/theme';
 import BoardLine from './BoardLine';
@@ -14,6 +15,7 @@ interface BoardTableProps {
   onPress: (playerId: string) => void;
 }
 
+const FIRST_ROWS = 10;
 const HEADINGS = [
   ['Pos', columns.rank],
   ['Player', shared.grow],
@@ -24,6 +26,7 @@ const HEADINGS = [
 
 export default function BoardTable({ label, rows, myId, onPress }: BoardTableProps): ReactElement {
   const { colors } = useAppTheme();
+  const drawn = useFirstPaintDone() ? rows : rows.slice(0, FIRST_ROWS);
   return (
     <Card style={styles.table}>
       <View aria-hidden style={[columns.row, styles.headings, { backgroundColor: colors.cardHeader }]}>
@@ -34,7 +37,7 @@ export default function BoardTable({ label, rows, myId, onPress }: BoardTablePro
         ))}
       </View>
       <View role="list" aria-label={label}>
-        {rows.map((row, position) => (
+        {drawn.map((row, position) => (
           <BoardLine key={row.id} {...row} position={position} isMe={row.id === myId} onPress={onPress} />
         ))}
       </View>

@@ -31,7 +31,7 @@ export default function CupMatchCard({ match, teams }: CupMatchCardProps): React
         {names[team].map((name, at) => (
           <Text
             key={at}
-            numberOfLines={1}
+            numberOfLines={2}
             style={[styles.name, team === 1 && styles.right, { color: leader === team ? colors.onTeam : color }]}
           >
             {name}

@@ -38,4 +38,4 @@ export default function GroupCards({ trip }: GroupCardsProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginTop: spacing.sm } });
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginTop: spacing.xs } });

@@ -44,7 +44,7 @@ export default function Leaderboard({ trip, results }: LeaderboardProps): ReactE
   const uncounted = results.days.filter(({ counted }) => !counted).map(({ day }) => formatDay(day));
   const periodName = chosen ? formatDay(chosen.day) : 'Overall';
 
-  const message = takesPart(trip) ? 'Every group’s scores arrive here live, hole by hole.' : undefined;
+  const message = takesPart(trip) ? 'Every group’s scores arrive here live, hole by hole.' : 'None have been shared.';
   const noScores = <EmptyState icon="podium" title="No scores yet" message={message} />;
   if (results.days.length === 0) return noScores;
   const scored = rows.some(({ holesPlayed }) => holesPlayed > 0);
@@ -80,7 +80,7 @@ export default function Leaderboard({ trip, results }: LeaderboardProps): ReactE
         </View>
         {takesPart(trip) && scored && (
           <View style={styles.exports}>
-            <IconAction icon="image-outline" label="Share the standings" onPress={() => setSharing(true)} />
+            <IconAction icon="share-variant" label="Share the standings" onPress={() => setSharing(true)} />
             <IconAction icon="download" label="Export results as CSV" onPress={() => exportCsv.mutate()} />
           </View>
         )}

@@ -61,4 +61,4 @@ export default function TeeSheetList({ trip, refetch }: TeeSheetListProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ add: { alignSelf: 'flex-start', marginTop: spacing.sm } });
+const styles = StyleSheet.create({ add: { alignSelf: 'flex-start', marginTop: spacing.xs } });
