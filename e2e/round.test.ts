@@ -159,7 +159,9 @@ test('ten players play all five games through eighteen holes', async ({ golfer }
   for (let hole = 1; hole <= 18; hole++) {
     const choices = page.getByRole('group', { name: `Wolf on hole ${hole}` }).getByRole('button');
     await choices.nth(hole % 4).click();
-    await card.enter(...Array.from({ length: 10 }, (_, seat) => 3 + ((((seat + 2) * (hole + 3)) % 11) % 5)));
+    await card.enter(
+      ...Array.from({ length: 10 }, (_, seat) => (seat === hole % 13 ? 3 : 4 + ((((seat + 1) * (hole + 3)) % 23) % 4))),
+    );
   }
   await card.openLockDialog();
   await card.confirmLock();
@@ -168,7 +170,8 @@ test('ten players play all five games through eighteen holes', async ({ golfer }
 
   const { results, scores, wolfChoices } = await ana.get(`/rounds/${roundId}`);
   expect([scores.length, wolfChoices.length, results.games.length]).toEqual([180, 18, 5]);
-  for (const { summary } of results.games) await expect(shown(page, summary)).toBeVisible();
+  for (const { summary } of results.games) await expect(shown(page, summary.replaceAll(' · ', ' '))).toBeVisible();
+  await expect(page.getByText('Biggest skin')).toBeVisible();
   await expect(page.getByText('Unfinished')).toHaveCount(0);
   for (const section of ['Final scores', 'Side games', 'Highlights', 'Who sees your round']) {
     await page.getByRole('heading', { name: section }).evaluate((heading) => heading.scrollIntoView());

@@ -93,3 +93,28 @@ test('the host hands over and leaves, and the new host discards the round', asyn
   await expect(ben.page.getByText('No rounds yet')).toBeVisible();
   await expect.poll(async () => (await ben.send('GET', `/rounds/${round.id}`)).status).toBe(404);
 });
+
+test("in a trip's round a player takes over as host, and seats another member", async ({ golfer, server }) => {
+  const [ana, ben] = [await server.signUp('Ana'), await golfer('Ben')];
+  await befriend(ana, ben);
+  const [tripId, memberId] = [crypto.randomUUID(), crypto.randomUUID()];
+  const place = { locationName: 'St Andrews', lat: 56.34, lng: -2.8 };
+  await ana.post('/trips', { id: tripId, name: 'Fife', startDate: '2026-06-01', endDate: '2026-06-03', ...place });
+  await ana.post(`/trips/${tripId}/members`, { id: crypto.randomUUID(), userId: ben.id });
+  await ana.post(`/trips/${tripId}/members`, { id: memberId, guestName: 'Cara', handicapIndex: 14 });
+  await ben.post(`/trips/${tripId}/accept`);
+  const round = await startRound(ana, [ana, ben], { tripId });
+
+  const { button } = roundForm(ben.page);
+  await ben.page.goto(`/round/${round.id}`);
+  await fromMenu(ben.page, 'Round options');
+  await button('Take over as host').click();
+  await button('Change host').click();
+  await button('Back').click();
+  await fromMenu(ben.page, 'Edit round');
+  await button('Add Cara as a guest').click();
+  await button('Save changes').click();
+  await expect
+    .poll(() => ana.get(`/rounds/${round.id}`))
+    .toMatchObject({ hostId: ben.id, players: [{}, {}, { tripMemberId: memberId, courseHandicap: 14 }] });
+});

@@ -6,8 +6,9 @@ import type { Entrant, Field, GameHole, GameRules, Play } from './types';
 
 function tally(won: Map<Entrant[], number>, carried: number, finished: boolean): string {
   const parts = [...won].sort((a, b) => b[1] - a[1]).map(([side, skins]) => `${nameOf(side)} ${skins}`);
+  if (finished && won.size === 0) return 'No skins won';
   if (carried > 0) parts.push(`${carried} ${finished ? 'void' : 'carried'}`);
-  return parts.join(', ') || (finished ? 'No skins won' : 'No skins yet');
+  return parts.join(', ') || 'No skins yet';
 }
 
 function play(field: Field): Play {

@@ -26,8 +26,8 @@ export default function GameHoleCard({ round, entrants, result }: GameHoleCardPr
   const scores = entrants.flatMap(({ player, byHole }) => {
     const cell = filledCells(round, player.id).get(hole);
     const received = byHole.get(hole);
-    const net = cell?.strokes && received ? ` (net ${cell.strokes - received})` : '';
-    return cell ? `${shortName(player, round.players)} ${cell.strokes ?? 'X'}${net}` : [];
+    const net = cell?.strokes && received ? `\u00a0(net\u00a0${cell.strokes - received})` : '';
+    return cell ? `${shortName(player, round.players)}\u00a0${cell.strokes ?? 'X'}${net}` : [];
   });
   return (
     <Card style={styles.card}>

@@ -31,19 +31,24 @@ function progressOf(
 export default function GameResultCard({ round, standing, onPress }: GameResultCardProps): ReactElement {
   const { colors } = useAppTheme();
   const { title, summary, bets, points, winnerIds } = standing;
+  const parts = summary.split(' · ');
+  // A summary of several bets only repeats the table of them.
+  const heading = onPress ? title : !(bets && parts.length > 1) && summary;
   const progress = progressOf(standing, round.status === 'locked');
   const paid = round.players.filter(({ id }) => points[id]).sort((a, b) => (points[b.id] ?? 0) - (points[a.id] ?? 0));
   return (
     <Card onPress={onPress}>
-      <View style={shared.row}>
-        <View style={shared.grow}>
-          <Text variant="titleMedium" style={shared.bold}>
-            {onPress ? title : summary}
-          </Text>
-          {onPress && <Text variant="bodyLarge">{summary}</Text>}
+      {heading && (
+        <View style={shared.row}>
+          <View style={shared.grow}>
+            <Text variant="titleMedium" style={shared.bold}>
+              {heading}
+            </Text>
+            {onPress && <Text variant="bodyLarge">{parts.join('\n')}</Text>}
+          </View>
+          {onPress && <Icon source="chevron-right" size={22} color={colors.outline} />}
         </View>
-        {onPress && <Icon source="chevron-right" size={22} color={colors.outline} />}
-      </View>
+      )}
       {progress && <Muted>{progress}</Muted>}
       {!onPress &&
         bets?.map((bet) => (

@@ -1,6 +1,7 @@
 import type { Round } from '@golf/core/schemas/round';
 import { counted, listed, scoreName } from '@golf/core/scoring/format';
 import { highlights } from '@golf/core/scoring/highlights';
+import { shortName } from '@golf/core/scoring/names';
 import type { ReactElement } from 'react';
 import Card from '@/components/common/Card';
 import ListRow from '@/components/common/ListRow';
@@ -27,7 +28,9 @@ export default function HighlightsSection({ round }: HighlightsSectionProps): Re
           <ListRow
             icon="bird"
             title="Birdies or better"
-            detail={birdies.map((made) => `${made.player.name} on ${listed(made.holes)}`).join('\n')}
+            detail={birdies
+              .map((made) => `${shortName(made.player, round.players)} on ${listed(made.holes)}`)
+              .join('\n')}
           />
         )}
         {biggestSkin && (

@@ -74,7 +74,8 @@ export default function GameSetupCard(props: GameSetupCardProps): ReactElement {
               <Text variant="titleMedium" style={shared.bold}>
                 {title}
               </Text>
-              <Muted>{open ? rules.explanation : `${describeTerms(terms)}\n${describeSides(game, players)}`}</Muted>
+              <Muted>{describeTerms(terms)}</Muted>
+              {!open && <Muted>{describeSides(game, players)}</Muted>}
             </View>
             <Icon source={open ? 'chevron-up' : 'chevron-down'} size={24} color={colors.onSurfaceVariant} />
           </Pressable>
@@ -82,6 +83,7 @@ export default function GameSetupCard(props: GameSetupCardProps): ReactElement {
         </View>
         {open && (
           <>
+            <Text variant="bodyMedium">{rules.explanation}</Text>
             <LineUpEditor
               type={game.type}
               players={players}
@@ -105,6 +107,6 @@ export default function GameSetupCard(props: GameSetupCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingVertical: spacing.md },
-  header: { alignItems: 'flex-start', gap: 0, marginRight: -spacing.md },
+  header: { gap: 0, marginRight: -spacing.md },
   toggle: { minHeight: TAP_TARGET },
 });

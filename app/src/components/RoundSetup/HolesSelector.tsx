@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import ChoiceChip from '@/components/common/ChoiceChip';
 import DateField from '@/components/common/DateField';
 import Field from '@/components/common/Field';
+import Notice from '@/components/common/Notice';
 import SegmentedHeader, { type Segment } from '@/components/common/SegmentedHeader';
 import Sheet from '@/components/common/Sheet';
 import type { RoundForm } from '@/hooks/useRoundForm';
@@ -24,6 +25,8 @@ const CHOICES: Segment<HolesPlayed>[] = [
 export default function HolesSelector({ form }: HolesSelectorProps): ReactElement {
   const { values, errors, arrangement } = form;
   const [choosingStart, setChoosingStart] = useState(false);
+  const [firstHoles] = useState(values.holes);
+  const lengthChanged = (firstHoles === 'all') !== (values.holes === 'all');
   return (
     <>
       {form.course?.holes !== 9 && (
@@ -33,6 +36,9 @@ export default function HolesSelector({ form }: HolesSelectorProps): ReactElemen
           value={values.holes}
           onChange={(holes) => form.set({ holes, startHole: holes === 'back' ? 10 : 1 })}
         />
+      )}
+      {lengthChanged && values.players.some(({ courseHandicap }) => courseHandicap !== null) && (
+        <Notice tone="warning">A typed course handicap is used as it is. Check that it suits these holes.</Notice>
       )}
       <View style={[shared.row, styles.fields]}>
         <DateField

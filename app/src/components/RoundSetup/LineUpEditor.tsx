@@ -59,13 +59,14 @@ export default function LineUpEditor({ type, players, sides, onChange }: LineUpE
       {benched.length > 0 && <Field label="Not in this game">{chips(benched)}</Field>}
       <View style={shared.row}>
         <Muted style={shared.grow}>Tap a name to take them out, and again to place them.</Muted>
-        <PillButton
-          label="Shuffle"
-          icon="shuffle-variant"
-          tone="tonal"
-          disabled={playing.length < 3}
-          onPress={() => onChange(shuffleSides(sides))}
-        />
+        {playing.length > 2 && (
+          <PillButton
+            label="Shuffle"
+            icon="shuffle-variant"
+            tone="tonal"
+            onPress={() => onChange(shuffleSides(sides))}
+          />
+        )}
       </View>
     </>
   );
