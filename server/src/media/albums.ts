@@ -31,8 +31,7 @@ async function findAlbum(db: Db, userId: string, { roundId, tripId, hole }: Uplo
   }
   if (!tripId) throw badInput('roundId', 'Send a roundId or a tripId, before the file');
   const { trip } = await requireTrip(db, userId, tripId, 'member');
-  if (hole) throw badInput('hole', 'A hole needs a roundId');
-  return { roundId: null, tripId, hole: null, timeZone: trip.timeZone };
+  return { roundId: null, tripId, hole: hole ?? null, timeZone: trip.timeZone };
 }
 
 /** The album that the fields name, where the user may add to it. */

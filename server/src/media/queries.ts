@@ -1,7 +1,7 @@
 import type { MediaItem } from '@golf/core/schemas/media';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { asColumn } from '../access/checks';
-import { tripIdsOf } from '../access/conditions';
+import { takesPartInRound, tripIdsOf } from '../access/conditions';
 import { users } from '../accounts/tables';
 import type { Db } from '../database/database';
 import { PAGE_LIMIT } from '../http/paging';
@@ -32,8 +32,9 @@ export async function readMedia(
   viewerId: string,
   { where, orderBy = [], limit = PAGE_LIMIT }: { where: SQL | undefined; orderBy?: SQL[]; limit?: number },
 ): Promise<MediaItem[]> {
+  const roundsTrip = sql<string | null>`case when ${takesPartInRound(viewerId)} then ${rounds.tripId} end`;
   const rows = await db
-    .select({ row: media, ownerName: users.displayName, tripId: rounds.tripId, courseName: rounds.courseName, day })
+    .select({ row: media, ownerName: users.displayName, tripId: roundsTrip, courseName: rounds.courseName, day })
     .from(media)
     .innerJoin(users, eq(users.id, media.ownerId))
     .leftJoin(rounds, eq(rounds.id, media.roundId))

@@ -3,6 +3,7 @@ import { afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { rounds } from '../rounds/tables';
 import { befriend } from '../testing/golfer';
 import { cardOverPar, playRound, startRound } from '../testing/rounds';
+import { startTrip } from '../testing/trips';
 import { useServer } from '../testing/useServer';
 import { trips } from '../trips/tables';
 import { roundCoverUrl, tripCoverUrl } from './queries';
@@ -188,4 +189,17 @@ it('takes up a sweep that was cut short', async () => {
   await server.db.update(mediaFiles).set({ busyUntil: sql`${mediaFiles.busyUntil} - interval '10 minutes'` });
   await sweepMediaFiles(server.app);
   expect(await filesOn(server)).toEqual(before);
+});
+
+it("keeps a public round's trip from an outsider", async () => {
+  const { id: tripId } = await startTrip(ana);
+  const round = await startRound(ana, [ana], { tripId });
+  await ana.patch(`/rounds/${round.id}`, { visibility: 'public' });
+  expect(await upload(ana, { roundId: round.id })).toMatchObject({ tripId });
+  expect((await stranger.get(`/rounds/${round.id}/media`)).items).toMatchObject([{ tripId: null }]);
+});
+
+it("takes a hole with a trip's photo", async () => {
+  const { id: tripId } = await startTrip(ana);
+  expect(await upload(ana, { tripId, hole: 3 })).toMatchObject({ tripId, roundId: null, hole: 3 });
 });

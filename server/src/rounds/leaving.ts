@@ -1,6 +1,6 @@
 import { FORMER_PLAYER } from '@golf/core/limits';
 import type { Round } from '@golf/core/schemas/round';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { roundIdsOf } from '../access/conditions';
 import type { Db } from '../database/database';
 import { conflict } from '../http/errors';
@@ -8,10 +8,10 @@ import { holdHandicaps, recomputeHandicaps } from '../statistics/handicaps';
 import { requireHost } from './editing';
 import { setHost } from './hosts';
 import { accountsIn } from './lock';
-import { holeScores, roundPlayers, rounds, roundWrites } from './tables';
+import { holeScores, roundPlayers, rounds } from './tables';
 
 /** Turns the user's seats into a guest's, and ends their right to keep score as an earlier host. */
-async function unseat(tx: Db, userId: string, roundIds: string[], guestName: string | null): Promise<void> {
+export async function unseat(tx: Db, userId: string, roundIds: string[], guestName: string | null): Promise<void> {
   await tx
     .update(roundPlayers)
     .set({ userId: null, guestName, claimToken: null })
@@ -42,31 +42,28 @@ export async function discardRound(tx: Db, round: Round, userId: string): Promis
   if (round.status === 'locked') await recomputeHandicaps(tx, [userId]);
 }
 
+/** The rounds that hold the user's id anywhere. */
+export function roundsNaming(userId: string): SQL {
+  return sql`(${rounds.id} in ${roundIdsOf(userId)} or ${userId} = any(${rounds.formerHostIds})
+    or ${rounds.id} in (select w.round_id from round_writes w where w.author_id = ${userId}))`;
+}
+
 /**
  * Takes a deleted account out of every round, and gives the ids of those that go on without it.
- * A round that it hosted passes to another player, else to a member of its trip, else is deleted.
+ * A round that it hosted passes to another player, else to a member of its trip or an earlier host, else is deleted.
  */
 export async function removeFromRounds(tx: Db, userId: string): Promise<string[]> {
-  const wroteIn = tx
-    .selectDistinct({ id: roundWrites.roundId })
-    .from(roundWrites)
-    .where(eq(roundWrites.authorId, userId));
   const held = await tx
     .update(rounds)
     .set({ version: sql`${rounds.version} + 1` })
-    .where(
-      or(
-        sql`${rounds.id} in ${roundIdsOf(userId)}`,
-        sql`${userId} = any(${rounds.formerHostIds})`,
-        inArray(rounds.id, wroteIn),
-      ),
-    )
+    .where(roundsNaming(userId))
     .returning({ id: rounds.id });
 
   const heir = sql`coalesce(
     (select p.user_id from round_players p where p.round_id = ${rounds.id} and p.user_id <> ${userId} order by p.seat limit 1),
     (select m.user_id from trip_members m where m.trip_id = ${rounds.tripId} and m.status = 'joined' and m.user_id <> ${userId}
-      order by m.role = 'organiser' desc, m.created_at limit 1))`;
+      order by m.role = 'organiser' desc, m.created_at limit 1),
+    ${rounds.formerHostIds}[1])`;
   const deleted = await tx
     .delete(rounds)
     .where(and(eq(rounds.hostId, userId), sql`${heir} is null`))

@@ -2,12 +2,12 @@ import { FORMER_PLAYER } from '@golf/core/limits';
 import type { Occupant } from '@golf/core/rounds/arrangement';
 import type { Visibility } from '@golf/core/schemas/common';
 import type { PlayerInput } from '@golf/core/schemas/roundInput';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { asColumn } from '../access/checks';
-import { maySeat } from '../access/conditions';
+import { blockedIdsOf, maySeat } from '../access/conditions';
 import { users } from '../accounts/tables';
 import type { Db } from '../database/database';
-import { tripMembers } from '../trips/tables';
+import { isOnTrip, readMembers, type Member } from '../trips/roster';
 
 export interface NewOccupant extends Occupant {
   visibility: Visibility;
@@ -23,13 +23,8 @@ export async function findOccupants(
   tripId: string | null,
   players: PlayerInput[],
 ): Promise<(player: PlayerInput) => NewOccupant> {
-  const members = tripId
-    ? await db
-        .select()
-        .from(tripMembers)
-        .where(and(eq(tripMembers.tripId, tripId), eq(tripMembers.status, 'joined')))
-    : [];
-  const memberFor = ({ tripMemberId, userId }: PlayerInput): (typeof members)[number] | undefined =>
+  const members = tripId ? (await readMembers(db, tripId)).filter(isOnTrip) : [];
+  const memberFor = ({ tripMemberId, userId }: PlayerInput): Member | undefined =>
     members.find((member) => (tripMemberId ? member.id === tripMemberId : userId && member.userId === userId));
   const userIdFor = (player: PlayerInput): string | null => (memberFor(player) ?? player).userId ?? null;
 
@@ -40,6 +35,7 @@ export async function findOccupants(
       handicapIndex: sql<number | null>`coalesce(${users.computedIndex}, ${users.startingIndex})`,
       visibility: users.defaultVisibility,
       allowed: asColumn(maySeat(users.id, hostId)),
+      blocked: asColumn(sql<boolean>`${users.id} in ${blockedIdsOf(hostId)}`),
     })
     .from(users)
     .where(
@@ -53,14 +49,16 @@ export async function findOccupants(
     const member = memberFor(player);
     const tripMemberId = member?.id ?? null;
     const account = accounts.find(({ id }) => id === userIdFor(player));
-    if (account?.allowed) {
+    // Two who block each other still play their trip's rounds together, and no others.
+    if (account?.allowed && (!account.blocked || member?.status === 'joined')) {
       const { id: userId, name, visibility } = account;
       const handicapIndex = member?.handicapIndex ?? account.handicapIndex;
       return { userId, guestName: null, name, tripMemberId, handicapIndex, visibility };
     }
     const deleted = userIdFor(player) !== null && !account;
-    const name = deleted ? FORMER_PLAYER : (member?.guestName ?? player.guestName ?? `Guest ${player.seat}`);
+    const name = deleted ? FORMER_PLAYER : (member?.name ?? player.guestName ?? `Guest ${player.seat}`);
     const handicapIndex = member?.handicapIndex ?? null;
-    return { userId: null, guestName: name, name, tripMemberId, handicapIndex, visibility: 'public' };
+    const visibility = member?.userId ? 'private' : 'public';
+    return { userId: null, guestName: name, name, tripMemberId, handicapIndex, visibility };
   };
 }

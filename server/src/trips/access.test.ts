@@ -69,6 +69,7 @@ const ROUTES = [
   ['POST /trips/{id}/roster', 'organiser', () => ({ members: [guest()] })],
   ['PATCH /trips/{id}/members/{memberId}', 'organiser', () => ({ adjustment: 2 })],
   ['DELETE /trips/{id}/members/{memberId}', 'organiser'],
+  ['DELETE /trips/{id}/members/{memberId}/claim', 'organiser'],
   ['PUT /trips/{id}/cup', 'organiser', () => ({ teams: [team('Reds'), team('Blues')] })],
   ['DELETE /trips/{id}/cup', 'organiser'],
   ['POST /trips/{id}/join-link', 'organiser'],

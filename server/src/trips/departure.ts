@@ -1,10 +1,12 @@
 import { FORMER_PLAYER } from '@golf/core/limits';
+import type { PlayerInput } from '@golf/core/schemas/roundInput';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { conflict } from '../http/errors';
 import { deleteTrip, handOver } from './details';
-import { refreshDrafts } from './drafts';
+import { leaveDrafts } from './drafts';
 import { changeTrip, type Announcement, type MemberRow, type TripEdit } from './editing';
+import { renameSeats } from './members';
 import { hasJoined, isOnTrip, readMembers } from './roster';
 import { formerLineUps, tripMembers } from './tables';
 
@@ -23,7 +25,7 @@ export async function depart(edit: TripEdit, member: MemberRow, status: 'left' |
     return depart(await handOver(edit, heir), member, status);
   }
   await edit.tx.update(tripMembers).set({ status }).where(eq(tripMembers.id, member.id));
-  if (hasJoined(member)) await refreshDrafts(edit);
+  if (hasJoined(member)) await leaveDrafts(edit, member.id);
 }
 
 /** Takes an account that is being deleted off its trips. Each that it organised passes on, or else is deleted. */
@@ -38,18 +40,21 @@ export async function leaveAllTrips(tx: Db, userId: string): Promise<Announcemen
         .update(tripMembers)
         .set({ userId: null, guestName: FORMER_PLAYER, handicapIndex: null, adjustmentReason: '' })
         .where(eq(tripMembers.id, member.id));
-      await forgetInLineUps(edit, userId);
+      // A seat that they gave up earlier still carries their name.
+      await renameSeats(edit, member.id, FORMER_PLAYER);
+      await forgetInLineUps(edit, member);
     });
     announcements.push(announcement);
   }
   return (hub) => announcements.forEach((announce) => announce(hub));
 }
 
-async function forgetInLineUps({ tx, trip }: TripEdit, userId: string): Promise<void> {
+async function forgetInLineUps({ tx, trip }: TripEdit, member: MemberRow): Promise<void> {
+  const isTheirs = (seat: PlayerInput): boolean => seat.userId === member.userId || seat.tripMemberId === member.id;
   const lineUps = await tx.select().from(formerLineUps).where(eq(formerLineUps.tripId, trip.id));
-  for (const { id, setup } of lineUps.filter(({ setup }) => setup.players.some((seat) => seat.userId === userId))) {
+  for (const { id, setup } of lineUps.filter(({ setup }) => setup.players.some(isTheirs))) {
     const players = setup.players.map((seat) =>
-      seat.userId === userId ? { ...seat, userId: null, guestName: FORMER_PLAYER } : seat,
+      isTheirs(seat) ? { ...seat, userId: null, guestName: FORMER_PLAYER } : seat,
     );
     await tx
       .update(formerLineUps)

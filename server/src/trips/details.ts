@@ -1,7 +1,7 @@
 import type { TripChange, TripInput } from '@golf/core/schemas/trip';
 import { MAX_TRIP_DAYS } from '@golf/core/trips/limits';
 import { dayAfter, daysBetween, tripClock } from '@golf/core/trips/localTime';
-import { and, eq, ne, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, not, notInArray, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { tripIdsOf } from '../access/conditions';
 import { users } from '../accounts/tables';
@@ -11,6 +11,7 @@ import { rounds } from '../rounds/tables';
 import { refreshDrafts, rehostDrafts } from './drafts';
 import { updateTrip, type TripEdit, type TripRow } from './editing';
 import { stopsOf } from './itinerary';
+import { clearDrafts, isSeated, isStale } from './strayDrafts';
 import { itineraryItems, teeSheets, tripMembers, trips } from './tables';
 import { zoneAt } from './timeZones';
 
@@ -109,14 +110,11 @@ export async function countDay(edit: TripEdit, day: string, counted: boolean): P
   await updateTrip(edit, { uncountedDays: counted ? others : [...others, day].sort() });
 }
 
-/** The rounds stay with their players. So do today's drafts, on which a group with no signal may be scoring. */
+/** The rounds stay with their players, and so do the drafts on which a group may be playing. */
 export async function deleteTrip({ tx, trip }: TripEdit): Promise<void> {
-  const today = tripClock(Date.now(), trip.timeZone).day;
   const ofTrip = eq(rounds.tripId, trip.id);
-  const seated = sql`exists (select from round_players p where p.round_id = ${rounds.id})`;
-  await tx
-    .delete(rounds)
-    .where(and(ofTrip, eq(rounds.status, 'draft'), sql`not (${rounds.date} = ${today} and ${seated})`));
+  const today = tripClock(Date.now(), trip.timeZone).day;
+  await clearDrafts(tx, and(ofTrip, or(gt(rounds.date, today), isStale, not(isSeated))));
   await tx
     .update(rounds)
     .set({ tripId: null, version: sql`${rounds.version} + 1` })

@@ -1,7 +1,9 @@
 /** Keeps each group's draft round in step with its tee sheet and its members. A started round is never touched. */
+import { gameProblem } from '@golf/core/games/registry';
 import { setupOf } from '@golf/core/rounds/arrangement';
 import type { Round } from '@golf/core/schemas/round';
 import type { Setup } from '@golf/core/schemas/roundInput';
+import type { SideGame } from '@golf/core/schemas/sideGame';
 import { fitGames } from '@golf/core/trips/games';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
@@ -30,8 +32,22 @@ export async function holdDrafts({ tx, trip }: TripEdit): Promise<Map<string, Ro
   return new Map(drafts.map((draft) => [draft.id, draft]));
 }
 
+function gamesFor(
+  { trip }: TripEdit,
+  sheet: SheetRow,
+  roundId: string,
+  seats: { id: string; tripMemberId: string | null }[],
+  members: Member[],
+): SideGame[] {
+  const sides = seats.map(({ id, tripMemberId }) => ({
+    id,
+    team: trip.cupTeamNames && (members.find((member) => member.id === tripMemberId)?.team ?? null),
+  }));
+  return fitGames(sheet.games, sides, (key) => derivedId(key, roundId));
+}
+
 /** A seat's id follows from its round and its member, so it is theirs again if they come back, and never another's. */
-function setupFor({ trip }: TripEdit, sheet: SheetRow, roundId: string, players: Member[]): Setup {
+function setupFor(edit: TripEdit, sheet: SheetRow, roundId: string, players: Member[]): Setup {
   const seats = players.map((member, at) => ({
     id: derivedId(member.id, roundId),
     seat: at + 1,
@@ -40,10 +56,8 @@ function setupFor({ trip }: TripEdit, sheet: SheetRow, roundId: string, players:
     teeSetId: sheet.memberTees[member.id] ?? sheet.teeSetId,
     handicapIndex: member.handicapIndex,
   }));
-  const sides = seats.map(({ id }, at) => ({ id, team: trip.cupTeamNames ? players[at]!.team : null }));
   const { day: date, teeSetId, tees, holes } = sheet;
-  const games = fitGames(sheet.games, sides, (key) => derivedId(key, roundId));
-  return { date, teeSetId, tees, holes, players: seats, sideGames: games };
+  return { date, teeSetId, tees, holes, players: seats, sideGames: gamesFor(edit, sheet, roundId, seats, players) };
 }
 
 function essentials({ date, teeSetId, tees, holes, players, sideGames: games }: Setup): unknown {
@@ -97,21 +111,37 @@ export async function seatGroup(
   }
 }
 
-/** Seats every group afresh, after a change to members, teams or dates. */
-export async function refreshDrafts(edit: TripEdit): Promise<void> {
-  const { tx, trip } = edit;
+async function holdGroups(edit: TripEdit): Promise<{ sheet: SheetRow; draft: Round }[]> {
   const drafts = await holdDrafts(edit);
-  const members = (await readMembers(tx, trip.id)).filter(hasJoined);
-  const groups = await tx
+  const groups = await edit.tx
     .select({ sheet: teeSheets, roundId: itineraryItems.roundId })
     .from(itineraryItems)
     .innerJoin(teeSheets, eq(teeSheets.id, itineraryItems.teeSheetId))
-    .where(eq(itineraryItems.tripId, trip.id));
-  for (const { sheet, roundId } of groups) {
+    .where(eq(itineraryItems.tripId, edit.trip.id));
+  return groups.flatMap(({ sheet, roundId }) => {
     const draft = drafts.get(roundId ?? '');
-    if (!draft) continue;
+    return draft ? { sheet, draft } : [];
+  });
+}
+
+/** Seats every group afresh, after a change to members, teams or dates. */
+export async function refreshDrafts(edit: TripEdit): Promise<void> {
+  const members = (await readMembers(edit.tx, edit.trip.id)).filter(hasJoined);
+  for (const { sheet, draft } of await holdGroups(edit)) {
     const players = draft.players.flatMap(({ tripMemberId }) => members.find(({ id }) => id === tripMemberId) ?? []);
     await seatGroup(edit, sheet, draft.id, players, draft);
+  }
+}
+
+/** Takes a member out of their groups. It is never refused: a game that the others cannot play is left out. */
+export async function leaveDrafts(edit: TripEdit, memberId: string): Promise<void> {
+  const members = await readMembers(edit.tx, edit.trip.id);
+  for (const { sheet, draft } of await holdGroups(edit)) {
+    const staying = draft.players.filter(({ tripMemberId }) => tripMemberId !== memberId);
+    if (staying.length === draft.players.length) continue;
+    const card = { ...draft, players: staying.map((player, at) => ({ ...player, seat: at + 1 })) };
+    const games = gamesFor(edit, sheet, draft.id, staying, members).filter((game) => !gameProblem(game, card));
+    await rewriteDraft(edit, draft, setupOf({ ...card, sideGames: games }));
   }
 }
 

@@ -5,6 +5,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { blockedIdsOf } from '../access/conditions';
 import type { Db } from '../database/database';
 import { conflict, notFound } from '../http/errors';
+import { setHost } from '../rounds/hosts';
+import { unseat } from '../rounds/leaving';
 import { roundPlayers, rounds } from '../rounds/tables';
 import { recomputeHandicaps } from '../statistics/handicaps';
 import type { TripEdit, TripRow } from './editing';
@@ -44,7 +46,10 @@ export async function joinOfferFor(db: Db, userId: string, token: string): Promi
   };
 }
 
-/** The guest's row becomes the user's, with its index, team and groups, and its seats on locked cards too. */
+/**
+ * The guest's row becomes the user's, with its index, team and groups, and its seats on locked cards too.
+ * It keeps the guest's name, which marks it as claimed.
+ */
 async function claimGuest(edit: TripEdit, userId: string, guest: Member, members: Member[]): Promise<void> {
   const { tx, trip, changedRoundIds } = edit;
   const own = members.find((member) => member.userId === userId);
@@ -56,12 +61,12 @@ async function claimGuest(edit: TripEdit, userId: string, guest: Member, members
     throw conflict('already_playing', `You have rounds of your own on this trip, so you cannot also be ${guest.name}`);
   }
 
-  if (own) await tx.delete(tripMembers).where(eq(tripMembers.id, own.id));
+  if (own?.guestName) await backToGuest(edit, own);
+  else if (own) await tx.delete(tripMembers).where(eq(tripMembers.id, own.id));
   await tx
     .update(tripMembers)
     .set({
       userId,
-      guestName: null,
       role: own?.role,
       team: guest.team ?? own?.team,
       handicapIndex: guest.handicapIndex ?? own?.handicapIndex ?? (guestSeats.length > 0 ? null : ownIndex(userId)),
@@ -80,6 +85,47 @@ async function claimGuest(edit: TripEdit, userId: string, guest: Member, members
     .where(inArray(roundPlayers.id, seatIds));
   for (const roundId of roundIds) changedRoundIds.add(roundId);
   await recomputeHandicaps(tx, [userId]);
+}
+
+async function backToGuest({ tx }: TripEdit, member: Member): Promise<void> {
+  await tx.update(tripMembers).set({ userId: null, role: 'member' }).where(eq(tripMembers.id, member.id));
+}
+
+/** Gives a claimed place, with its cards, back to the guest. Whoever claimed it stays on the trip as themselves. */
+export async function undoClaim(edit: TripEdit, member: Member): Promise<void> {
+  const { tx, trip, changedRoundIds } = edit;
+  const { userId, guestName, role, status } = member;
+  if (!userId || !guestName) return;
+
+  const seatedIn = tx
+    .select({ id: roundPlayers.roundId })
+    .from(roundPlayers)
+    .where(and(eq(roundPlayers.tripMemberId, member.id), eq(roundPlayers.userId, userId)));
+  const held = await tx
+    .update(rounds)
+    .set({ version: sql`${rounds.version} + 1` })
+    .where(inArray(rounds.id, seatedIn))
+    .returning();
+  for (const round of held) {
+    const earlierHostId = round.formerHostIds.at(-1);
+    if (round.hostId === userId && earlierHostId) await setHost(tx, round, earlierHostId);
+    changedRoundIds.add(round.id);
+  }
+  await unseat(
+    tx,
+    userId,
+    held.map(({ id }) => id),
+    guestName,
+  );
+
+  await backToGuest(edit, member);
+  await tx.update(tripMembers).set({ status: 'joined' }).where(eq(tripMembers.id, member.id));
+  // Their own index is read only once the guest's rounds have left it.
+  await recomputeHandicaps(tx, [userId]);
+  await tx
+    .insert(tripMembers)
+    .values({ id: randomUUID(), tripId: trip.id, userId, role, status, handicapIndex: ownIndex(userId) });
+  await requireRoomForMembers(edit);
 }
 
 export async function joinTrip(edit: TripEdit, userId: string, guestId?: string): Promise<void> {

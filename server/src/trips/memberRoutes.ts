@@ -14,7 +14,7 @@ import { conflict, notFound } from '../http/errors';
 import { perMinute } from '../http/rateLimits';
 import { depart } from './departure';
 import { changeTrip, editTrip, updateTrip } from './editing';
-import { joinOfferFor, joinTrip, newJoinToken, tripBehindLink } from './joining';
+import { joinOfferFor, joinTrip, newJoinToken, tripBehindLink, undoClaim } from './joining';
 import { addMembers, admit, changeMember, requireMember, setCup } from './members';
 import { readTrip } from './read';
 import { isOnTrip } from './roster';
@@ -65,6 +65,13 @@ export const memberRoutes: FastifyPluginAsyncZod = async (app) => {
         if (member.role === 'organiser') throw conflict('is_organiser', 'To go yourself, leave the trip');
         await depart(edit, member, 'removed');
       }),
+  );
+
+  app.delete(
+    '/trips/:id/members/:memberId/claim',
+    { schema: { summary: 'Give a claimed place back to its guest', params: memberParams, response: theTrip } },
+    (request) =>
+      organise(app, request, async (edit) => undoClaim(edit, await requireMember(edit, request.params.memberId))),
   );
 
   app.post(

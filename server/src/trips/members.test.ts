@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { befriend } from '../testing/golfer';
-import { addCourse, cardOverPar, playRound, score } from '../testing/rounds';
+import { addCourse, cardOverPar, playRound, roundBody, score, startRound } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
 import { DAYS, namesIn, startTrip, teeSheetOn } from '../testing/trips';
 
@@ -99,6 +99,33 @@ describe("claiming a guest's place", () => {
     expect(late.body.error.code).toBe('guest_claimed');
   });
 
+  it('is undone by the organiser, who gets back the guest, the cards and the role of host', async () => {
+    const trip = await startTrip(ana, ['Gus']);
+    for (const date of DAYS) await playRound(ana, ['Gus'], [cardOverPar(9)], { ...course, tripId: trip.id, date });
+    const [open] = await teeSheetOn(trip, course).save([['Ana', 'Gus']]);
+    await ben.post(`/trip-links/${trip.joinToken}`, { guestId: trip.ids.Gus });
+    await ben.post(`/rounds/${open.id}/host`, { userId: ben.id });
+
+    const undo = () => ana.delete(`${trip.path}/members/${trip.ids.Gus}/claim`);
+    await undo();
+    expect((await undo()).members).toMatchObject([
+      { name: 'Ana' },
+      { id: trip.ids.Gus, name: 'Gus', userId: null },
+      { name: 'Ben', guestName: null, status: 'joined', handicapIndex: null },
+    ]);
+    expect(await ben.get('/me/stats')).toMatchObject({ rounds: 0, handicapIndex: null });
+    expect((await ben.get('/rounds')).items).toEqual([]);
+    expect(await ana.get(`/rounds/${open.id}`)).toMatchObject({ hostId: ana.id, formerHostIds: [] });
+    expect((await ana.get(`${trip.path}/leaderboard`)).items[0]).toMatchObject({ name: 'Gus', toPar: 27 });
+  });
+
+  it('frees the first guest when someone picks the wrong name and then the right one', async () => {
+    const trip = await startTrip(ana, ['Gus', 'Benny']);
+    await ben.post(`/trip-links/${trip.joinToken}`, { guestId: trip.ids.Gus });
+    const { members } = await ben.post(`/trip-links/${trip.joinToken}`, { guestId: trip.ids.Benny });
+    expect(namesIn(members)).toEqual(['Ana', 'Gus', 'Ben']);
+  });
+
   it('merges a member who was on the roster too, unless they have rounds of their own', async () => {
     const trip = await startTrip(ana, [ben, 'Benny', 'Annie']);
     await teeSheetOn(trip, course).save([['Ana', 'Benny']]);
@@ -171,4 +198,46 @@ describe('going', () => {
     expect(await ben.get(`/rounds/${trip.played.id}`)).toMatchObject({ tripId: null, status: 'locked' });
     expect((await ben.send('GET', `/rounds/${trip.draft.id}`)).status).toBe(404);
   });
+});
+
+it('seats a friend who has yet to accept, off the index in their invitation', async () => {
+  await befriend(ana, ben);
+  const trip = await startTrip(ana);
+  const member = await ana.post(`${trip.path}/members`, { id: randomUUID(), userId: ben.id, handicapIndex: 18 });
+  const round = await startRound(ana, [{ tripMemberId: member.id }], { ...course, tripId: trip.id });
+  expect(round.players).toMatchObject([{ userId: ben.id, name: 'Ben', courseHandicap: 18 }]);
+});
+
+it('lets a blocked member seat the other on their trip, and neither seat nor invite them elsewhere', async () => {
+  const trip = await startTrip(ana, [ben]);
+  await ana.put(`/blocks/${ben.id}`);
+  expect((await startRound(ben, [ana], { tripId: trip.id })).players[0].userId).toBe(ana.id);
+  expect((await startRound(ben, [ana])).players[0].userId).toBeNull();
+  const other = await startTrip(ben);
+  expect((await ben.send('POST', `${other.path}/members`, { id: randomUUID(), userId: ana.id })).status).toBe(403);
+});
+
+it('lets a member leave a net game in which a handicap was typed on the card', async () => {
+  const trip = await startTrip(ana, [ben, 'Gus', 'Hal']);
+  for (const name of ['Ana', 'Ben', 'Gus'])
+    await ana.patch(`${trip.path}/members/${trip.ids[name]}`, { handicapIndex: 9 });
+  const games = [{ type: 'skins', stake: 1, useNet: true }];
+  const [draft] = await teeSheetOn(trip, course, { games }).save([['Ana', 'Ben', 'Gus']]);
+  const hal = { id: randomUUID(), seat: 4, tripMemberId: trip.ids.Hal, courseHandicap: 20 };
+  await ana.put(`/rounds/${draft.id}/setup`, { ...draft, id: randomUUID(), players: [...draft.players, hal] });
+
+  await ben.post(`${trip.path}/leave`);
+  expect(await ana.get(`/rounds/${draft.id}`)).toMatchObject({
+    players: [{ name: 'Ana' }, { name: 'Gus' }, { name: 'Hal', seat: 3, courseHandicap: 20 }],
+    sideGames: [{ type: 'skins' }],
+  });
+});
+
+it('keeps a round played offline by someone who has since been taken off its trip', async () => {
+  const trip = await startTrip(ana, [ben]);
+  const body = await roundBody(ben, [ben], { ...course, tripId: trip.id });
+  const { name: courseName, teeSets: tees } = await ben.get(`/courses/${course.courseId}`);
+  await ana.delete(`${trip.path}/members/${trip.ids.Ben}`);
+  expect((await ben.send('POST', '/rounds', body)).status).toBe(404);
+  expect(await ben.post('/rounds', { ...body, courseName, tees })).toMatchObject({ id: body.id, tripId: null });
 });

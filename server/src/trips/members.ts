@@ -1,7 +1,7 @@
 import type { CupInput, MemberChange, MemberInput } from '@golf/core/schemas/trip';
 import { MAX_MEMBERS } from '@golf/core/trips/limits';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { maySeat } from '../access/conditions';
+import { blockedIdsOf, maySeat } from '../access/conditions';
 import { users } from '../accounts/tables';
 import { badInput, conflict, forbidden, notFound } from '../http/errors';
 import { roundPlayers, rounds } from '../rounds/tables';
@@ -27,7 +27,8 @@ export async function requireRoomForMembers({ tx, trip }: TripEdit): Promise<voi
 }
 
 async function requireCompanions({ tx, trip }: TripEdit, userIds: string[]): Promise<void> {
-  const allowed = await tx.$count(users, and(inArray(users.id, userIds), maySeat(users.id, trip.organiserId)));
+  const welcome = sql`${maySeat(users.id, trip.organiserId)} and ${users.id} not in ${blockedIdsOf(trip.organiserId)}`;
+  const allowed = await tx.$count(users, and(inArray(users.id, userIds), welcome));
   if (allowed < new Set(userIds).size) throw forbidden('Only a friend can be invited. Send others the join link.');
 }
 
@@ -80,7 +81,8 @@ export async function requireMember({ tx, trip }: TripEdit, memberId: string): P
   return member;
 }
 
-async function renameSeats(
+/** Renames the member's seats that no account sits in. */
+export async function renameSeats(
   { tx, trip, changedRoundIds }: TripEdit,
   memberId: string,
   guestName: string,

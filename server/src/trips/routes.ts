@@ -11,10 +11,12 @@ import { memberRoutes } from './memberRoutes';
 import { listTrips, readTrip } from './read';
 import { resultRoutes } from './resultRoutes';
 import { noBody, organise, params, theTrip } from './routeParts';
+import { keepClearingDrafts } from './strayDrafts';
 import { findZones } from './timeZones';
 
 export const tripRoutes: FastifyPluginAsyncZod = async (app) => {
   for (const routes of [memberRoutes, itineraryRoutes, resultRoutes, feedRoutes]) await app.register(routes);
+  await keepClearingDrafts(app);
 
   app.get(
     '/trips',
