@@ -6,7 +6,8 @@ export const PICKED_UP = Infinity;
 
 export const idsOf = (side: Entrant[]): string[] => side.map(({ id }) => id);
 
-export const nameOf = (side: Entrant[]): string => side.map(({ name }) => name).join(' & ');
+export const nameOf = (side: Entrant[]): string =>
+  side.reduce((names, { name }) => (names ? `${names} & ${name}` : name), '');
 
 /** "Ana wins", "Ana & Ben win". */
 export const sideDoes = (side: Entrant[], verb: string): string =>
@@ -16,7 +17,7 @@ export const stillIn = (side: Entrant[], position: number): Entrant[] =>
   side.filter(({ outFrom }) => position < outFrom);
 
 /** The position from which a side has nobody left. */
-export const sideOutFrom = (side: Entrant[]): number => Math.max(...side.map(({ outFrom }) => outFrom));
+export const sideOutFrom = (side: Entrant[]): number => side.reduce((last, { outFrom }) => Math.max(last, outFrom), 0);
 
 export function betterBall(side: Entrant[], position: number): number {
   let best = PICKED_UP;
@@ -51,7 +52,9 @@ export function contestHole({ game }: Field, sides: Entrant[][], position: numbe
 }
 
 export function noPoints(sides: Entrant[][]): Points {
-  return Object.fromEntries(sides.flat().map(({ id }) => [id, 0]));
+  const points: Points = {};
+  for (const side of sides) for (const { id } of side) points[id] = 0;
+  return points;
 }
 
 /** Each player of the larger side wins or loses `each`, and the other side shares the balance. */

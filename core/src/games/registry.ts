@@ -28,7 +28,8 @@ export function gameSides(game: SideGame, card: { players: { id: string }[] }): 
 export function gamePlayers(game: SideGame, card: Pick<CardSetup, 'players'>): RoundPlayer[] {
   return gameSides(game, card)
     .flat()
-    .flatMap((playerId) => card.players.find(({ id }) => id === playerId) ?? []);
+    .map((playerId) => card.players.find(({ id }) => id === playerId))
+    .filter((player) => player !== undefined);
 }
 
 /** "Skins" or "Net skins", numbered where a round holds several of the same name. */

@@ -15,6 +15,7 @@ function play(field: Field): Play {
   const { game, order, sides, scored } = field;
   const playing = (position: number): Entrant[][] => sides.filter((side) => position < sideOutFrom(side));
   const isOver = (position: number): boolean => position === order.length || playing(position).length < 2;
+  const everyone = sides.flat();
   const points = noPoints(sides);
   const won = new Map<Entrant[], number>();
   const holes: GameHole[] = [];
@@ -29,7 +30,7 @@ function play(field: Field): Play {
     const last = isOver(position + 1);
     carried = !winner && game.config.carryover ? skins : 0;
     if (winner) {
-      const others = players.filter((side) => side !== winner).flat();
+      const others = everyone.filter((entrant) => position < entrant.outFrom && !winner.includes(entrant));
       pay(points, winner, others, skins * game.stake);
       won.set(winner, (won.get(winner) ?? 0) + skins);
       const pot = { skins, points: skins * game.stake * others.length };

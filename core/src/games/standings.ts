@@ -6,7 +6,7 @@ import { listed } from '../scoring/format';
 import { playingOrder, teeOf } from '../scoring/holes';
 import { shortName } from '../scoring/names';
 import { maxHoleScore, strokesByHole } from '../scoring/strokes';
-import { PICKED_UP, stillIn } from './contest';
+import { PICKED_UP } from './contest';
 import { gameStrokes } from './gameStrokes';
 import { gamePlayers, gameProblem, gameSides, gameTitle, rulesOf } from './registry';
 import type { Entrant, GameStanding, Play } from './types';
@@ -43,8 +43,8 @@ function entrantsOf(game: SideGame, { card, order, cells }: Sheet): Entrant[] {
   });
 }
 
-function unscoredAt(entrants: Entrant[], position: number): Entrant[] {
-  return stillIn(entrants, position).filter(({ scores }) => scores[position] === undefined);
+function owesScore(entrant: Entrant, position: number): boolean {
+  return position < entrant.outFrom && entrant.scores[position] === undefined;
 }
 
 function describeScores(missing: Entrant[]): string[] {
@@ -62,7 +62,7 @@ function waitOf(
   const position = play.holes.length;
   const nextHole = order[position];
   if (play.finished || nextHole === undefined) return { nextHole: null, waitingFor: null, stalled: false };
-  const missing = unscoredAt(entrants, position);
+  const missing = entrants.filter((entrant) => owesScore(entrant, position));
   const awaited = [...describeScores(missing), ...(play.awaitedChoice ? [play.awaitedChoice] : [])];
   const movedOn = entrants.some(({ scores }) => scores.some((score, at) => at > position && score !== undefined));
   return {
@@ -83,7 +83,7 @@ function standingOf(game: SideGame, sheet: Sheet): GameStanding {
   }
 
   const entrants = entrantsOf(game, sheet);
-  const firstGap = order.findIndex((_, position) => unscoredAt(entrants, position).length > 0);
+  const firstGap = order.findIndex((_, position) => entrants.some((entrant) => owesScore(entrant, position)));
   const play = rulesOf(game.type).play({
     game,
     order,
@@ -91,8 +91,8 @@ function standingOf(game: SideGame, sheet: Sheet): GameStanding {
     scored: firstGap === -1 ? order.length : firstGap,
     wolfChoices: card.wolfChoices,
   });
-  const { awaitedChoice, ...result } = play;
-  return { ...heading, ...result, ...waitOf(play, entrants, order) };
+  // Assigned in place, since spreading each game's own shape is slow enough to show on every tap.
+  return Object.assign(play, heading, waitOf(play, entrants, order));
 }
 
 /** Every game on the card as it stands, worked out afresh from the scores. */

@@ -10,7 +10,9 @@ export function allocateStrokes(strokes: number, tee: TeeSet, holes: number[]): 
   const { strokeIndex } = tee;
   if (!strokeIndex) return new Map();
   const hardestFirst = [...holes].sort((a, b) => (strokeIndex[a - 1] ?? 0) - (strokeIndex[b - 1] ?? 0));
-  return new Map(hardestFirst.map((hole, rank) => [hole, Math.floor((strokes - rank - 1) / holes.length) + 1]));
+  const dealt = new Map<number, number>();
+  hardestFirst.forEach((hole, rank) => dealt.set(hole, Math.floor((strokes - rank - 1) / holes.length) + 1));
+  return dealt;
 }
 
 /** The player's full course handicap, hole by hole. Empty with no handicap or no stroke indexes. */

@@ -1,4 +1,3 @@
-import type { HolesPlayed } from '@golf/core/schemas/round';
 import { holeNumbers } from '@golf/core/scoring/holes';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,20 +5,15 @@ import ChoiceChip from '@/components/common/ChoiceChip';
 import DateField from '@/components/common/DateField';
 import Field from '@/components/common/Field';
 import Notice from '@/components/common/Notice';
-import SegmentedHeader, { type Segment } from '@/components/common/SegmentedHeader';
+import SegmentedHeader from '@/components/common/SegmentedHeader';
 import Sheet from '@/components/common/Sheet';
 import type { RoundForm } from '@/hooks/useRoundForm';
 import { shared } from '@/styles/shared';
+import { HOLE_CHOICES } from '@/utils/tripPlan';
 
 interface HolesSelectorProps {
   form: RoundForm;
 }
-
-const CHOICES: Segment<HolesPlayed>[] = [
-  { value: 'all', label: '18 holes' },
-  { value: 'front', label: 'Front nine' },
-  { value: 'back', label: 'Back nine' },
-];
 
 /** Which holes are played, on what day, and from which hole. */
 export default function HolesSelector({ form }: HolesSelectorProps): ReactElement {
@@ -32,7 +26,7 @@ export default function HolesSelector({ form }: HolesSelectorProps): ReactElemen
       {form.course?.holes !== 9 && (
         <SegmentedHeader
           choiceLabel="Holes"
-          segments={CHOICES}
+          segments={HOLE_CHOICES}
           value={values.holes}
           onChange={(holes) => form.set({ holes, startHole: holes === 'back' ? 10 : 1 })}
         />
