@@ -5,12 +5,12 @@ import type { PlayerInput, RoundInput, Setup } from '@golf/core/schemas/roundInp
 import { isFilled } from '@golf/core/scoring/cells';
 import { and, eq, notInArray, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { courseVisibleTo, teeVisibleTo, tripIdsOf } from '../access/conditions';
+import { requireTrip } from '../access/checks';
+import { courseVisibleTo, teeVisibleTo } from '../access/conditions';
 import { users } from '../accounts/tables';
 import { courses, GOLFER_SOURCE, teeSets } from '../courses/tables';
 import type { Db } from '../database/database';
 import { badInput, conflict, HttpError, notFound } from '../http/errors';
-import { trips } from '../trips/tables';
 import { findOccupants, type NewOccupant } from './occupants';
 import { roundPlayers, rounds, sideGames } from './tables';
 
@@ -39,14 +39,6 @@ async function courseFor(
     .insert(courses)
     .values({ ...own, country: host.country ?? 'ZZ', holes: input.tees[0].pars.length === 9 ? 9 : 18 });
   return own;
-}
-
-/** The round's trip. A round that carries its own course was made to be played offline, and outlives its trip too. */
-async function tripFor(tx: Db, hostId: string, { tripId, courseName, tees }: RoundInput): Promise<string | null> {
-  if (!tripId) return null;
-  if ((await tx.$count(trips, and(eq(trips.id, tripId), sql`${trips.id} in ${tripIdsOf(hostId)}`))) > 0) return tripId;
-  if (!courseName || !tees) throw notFound('trip');
-  return null;
 }
 
 function playable(arrangement: Arrangement): Arrangement {
@@ -96,7 +88,8 @@ export async function createRound(
   status: 'draft' | 'in_progress' = 'in_progress',
 ): Promise<void> {
   if ((await tx.$count(rounds, eq(rounds.id, input.id))) > 0) return;
-  const tripId = await tripFor(tx, hostId, input);
+  const tripId = input.tripId ?? null;
+  if (tripId) await requireTrip(tx, hostId, tripId, 'member');
   const [host] = await tx.select().from(users).where(eq(users.id, hostId));
   if (!host) throw notFound('user');
   const course = await courseFor(tx, host, input);

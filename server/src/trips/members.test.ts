@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { befriend } from '../testing/golfer';
-import { addCourse, cardOverPar, playRound, roundBody, score, startRound } from '../testing/rounds';
+import { addCourse, cardOverPar, playRound, score, startRound } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
 import { DAYS, namesIn, startTrip, teeSheetOn } from '../testing/trips';
 
@@ -231,13 +231,4 @@ it('lets a member leave a net game in which a handicap was typed on the card', a
     players: [{ name: 'Ana' }, { name: 'Gus' }, { name: 'Hal', seat: 3, courseHandicap: 20 }],
     sideGames: [{ type: 'skins' }],
   });
-});
-
-it('keeps a round played offline by someone who has since been taken off its trip', async () => {
-  const trip = await startTrip(ana, [ben]);
-  const body = await roundBody(ben, [ben], { ...course, tripId: trip.id });
-  const { name: courseName, teeSets: tees } = await ben.get(`/courses/${course.courseId}`);
-  await ana.delete(`${trip.path}/members/${trip.ids.Ben}`);
-  expect((await ben.send('POST', '/rounds', body)).status).toBe(404);
-  expect(await ben.post('/rounds', { ...body, courseName, tees })).toMatchObject({ id: body.id, tripId: null });
 });
