@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { befriend, request, type Golfer } from '../testing/golfer';
 import { upload } from '../testing/media/files';
-import { addCourse, score, startRound } from '../testing/rounds';
+import { addCourse, PARS, score, startRound, STROKE_INDEX } from '../testing/rounds';
 import { MALFORMED, sampleOf, spoiled } from '../testing/schemaSamples';
 import { addItem, startTrip, teeSheetOn } from '../testing/trips';
 import { useServer } from '../testing/useServer';
@@ -59,6 +59,7 @@ async function privateWorld() {
   };
   const seatId = round.players[2].id;
   const known = {
+    ...{ pars: PARS, strokeIndex: STROKE_INDEX, yardages: PARS.map((par) => par * 90), rating: 72, timeZone: 'UTC' },
     ...{ ...course, roundId: round.id, tripId: trip.id, itemId, postId, sheetId: sheet.id, memberId: trip.ids[SECRET] },
     ...{ seatId, playerId: seatId, roundPlayerId: seatId, sideGameId: round.sideGames[0].id, cursor: undefined },
   };
@@ -108,7 +109,7 @@ test('no route answers a stranger with private data, or lets them change it', as
     if ((anonymous.body + signedIn.body).includes(SECRET)) faults.push(`${method} ${path} shows private data`);
     // Removing what is not there may be answered as done; the owner's view below shows that it was not.
     const ofOwnersThing = /^\/(rounds|trips|courses|media|activities)\/\{id\}/.test(path);
-    const allowed = method === 'DELETE' ? [204, 400, 404] : [400, 404];
+    const allowed = method === 'DELETE' ? [204, 404] : [404];
     if (ofOwnersThing && !allowed.includes(signedIn.statusCode))
       faults.push(`${method} ${path}: ${signedIn.statusCode}`);
   }

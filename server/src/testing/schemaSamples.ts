@@ -5,7 +5,7 @@ const FORMATS = { date: '2099-05-01', 'date-time': '2026-06-01T08:00:00Z' };
 
 /** A value that fits a JSON schema, with every optional field. `known` gives real values by field name. */
 export function sampleOf(schema, known: Record<string, unknown>, name = '') {
-  if (name in known) return known[name];
+  if (name in known && schema.type !== 'object') return known[name];
   const choice = schema.anyOf?.[0] ?? schema.oneOf?.[0];
   if (choice) return sampleOf(choice, known, name);
   if (schema.enum || 'const' in schema) return schema.const ?? schema.enum[0];
