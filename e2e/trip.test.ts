@@ -362,3 +362,74 @@ test('an organiser moves the dates, takes a suggestion, links a round and correc
   await expect(page.getByText('The join link no longer works')).toBeVisible();
   expect((await ana.get(trip.path)).joinToken).toBeNull();
 });
+
+test('a round on a course added there and then is redrawn for those who join later', async ({ golfer }) => {
+  const ana = await golfer('Ana');
+  const { page } = ana;
+  const trip = await startTrip(ana);
+
+  await page.goto(`/trip/${trip.id}`);
+  await button(page, /^Set tee times/).click();
+  await button(page, 'Course: Choose a course').click();
+  await button(page, 'Add a course').click();
+  await page.getByLabel('Course name').fill('Gorse Hollow');
+  await page.getByLabel('Tee name').fill('Yellow');
+  for (const [at, par] of PARS.entries()) {
+    await page.getByRole('radio', { name: `Hole ${at + 1} par ${par}`, exact: true }).click();
+  }
+  await button(page, 'Save course').click();
+  await button(page, 'Save and draw groups').click();
+  await button(page, 'Done').click();
+
+  const members = GUESTS.map((guestName) => ({ id: crypto.randomUUID(), guestName }));
+  await ana.post(`${trip.path}/roster`, { members });
+  await button(page, /^Redraw the groups.*6 players/).click();
+  await button(page, 'Mix the groups').click();
+  await button(page, 'Save groups').click();
+  await button(page, 'Done').click();
+  await expect(button(page, /Gorse Hollow.*2 groups/)).toBeVisible();
+  await expect(page.getByText('Get the trip ready')).toHaveCount(0);
+
+  for (const [title, town, time] of [
+    ['Lunch', 'Dundee', '14:00'],
+    ['Dinner', 'Kirkcaldy', '19:30'],
+  ]) {
+    await button(page, /^Add to/)
+      .first()
+      .click();
+    await page.getByLabel('Title').fill(title);
+    await page.getByLabel('Start time').fill(time);
+    await button(page, 'Place: Choose a place').click();
+    await page.getByRole('textbox', { name: 'Search places' }).fill(town);
+    await button(page, new RegExp(`^${town}.*Scotland`))
+      .first()
+      .click();
+    await button(page, 'Add item').click();
+    await expect(button(page, new RegExp(`${title}.*${town}`))).toBeVisible();
+  }
+  await expect(page.getByText(/min drive \(estimate\)/).last()).toBeVisible();
+});
+
+test('an organiser undoes a wrong claim, removes a guest and hands the trip over', async ({ golfer }) => {
+  const [ana, ben] = [await golfer('Ana'), await golfer('Ben')];
+  const { page } = ana;
+  const trip = await startTrip(ana, ['Cara']);
+  await ben.post(`/trip-links/${trip.joinToken}`, { guestId: trip.ids.Cara });
+
+  await page.goto(`/trip/${trip.id}?tab=group`);
+  await button(page, /^Ben/).click();
+  await button(page, 'Give the place back to Cara').click();
+  await button(page, 'Give back').click();
+  await expect(page.getByRole('heading', { name: '3 players' })).toBeVisible();
+
+  await button(page, /^Cara/).click();
+  await button(page, 'Remove from the trip').click();
+  await button(page, 'Remove').click();
+  await expect(page.getByRole('heading', { name: '2 players' })).toBeVisible();
+
+  await button(page, /^Ben/).click();
+  await button(page, 'Make organiser').click();
+  await button(page, 'Hand over').click();
+  await expect(button(page, /^Ben.*Organiser/)).toBeVisible();
+  await expect(button(page, 'Add players')).toHaveCount(0);
+});

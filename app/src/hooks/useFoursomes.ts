@@ -4,7 +4,7 @@ import { withGroups, type Groups } from '@golf/core/trips/groups';
 import { useState } from 'react';
 import { proposeGroups, saveTeeSheet } from '@/services/api/trips';
 import { newId } from '@/utils/newId';
-import { groupsOf, hasStarted, playersOf, sittingOut } from '@/utils/tripPlan';
+import { groupsOf, playersOf, sittingOut } from '@/utils/tripPlan';
 
 export interface Proposal {
   sheets: TeeSheet[];
@@ -21,11 +21,6 @@ export interface Foursomes {
   change: (sheet: TeeSheet, groups: Groups) => void;
   propose: (proposal: Proposal) => Promise<void>;
   save: () => Promise<void>;
-}
-
-/** The rounds that a proposal may redraw: those in which no group has gone out. */
-export function unstartedSheets({ teeSheets }: Trip): TeeSheet[] {
-  return teeSheets.filter(({ groups }) => !groups.some(hasStarted));
 }
 
 /** The organiser's working copy of every round's groups. Nobody else sees a change until it is saved. */

@@ -53,6 +53,11 @@ export function hasStarted({ status }: Pick<Group, 'status'>): boolean {
   return status === 'in_progress' || status === 'locked';
 }
 
+/** The rounds that a proposal may redraw: those in which no group has gone out. */
+export function unstartedSheets({ teeSheets }: Trip): TeeSheet[] {
+  return teeSheets.filter(({ groups }) => !groups.some(hasStarted));
+}
+
 export function roundName({ teeSheets }: Trip, sheetId: string): string {
   return `Round ${teeSheets.findIndex(({ id }) => id === sheetId) + 1}`;
 }

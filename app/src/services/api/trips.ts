@@ -96,6 +96,11 @@ export function removeMember(tripId: string, memberId: string): Promise<void> {
   return reloadAfter(tripId, api.delete(`/trips/${tripId}/members/${memberId}`));
 }
 
+/** The guest gets the place and its cards back, and whoever claimed it stays on the trip as themselves. */
+export function undoClaim(tripId: string, memberId: string): Promise<Trip> {
+  return showTrip(api.delete(`/trips/${tripId}/members/${memberId}/claim`));
+}
+
 /** Any earlier link stops working. */
 export function openJoinLink(tripId: string): Promise<Trip> {
   return showTrip(api.post(`/trips/${tripId}/join-link`));

@@ -12,7 +12,7 @@ import ListRow from '@/components/common/ListRow';
 import TextField from '@/components/common/TextField';
 import FormDialog from '@/components/Course/FormDialog';
 import { useForm } from '@/hooks/useForm';
-import { changeMember, changeTrip, removeMember } from '@/services/api/trips';
+import { changeMember, changeTrip, removeMember, undoClaim } from '@/services/api/trips';
 import { shared } from '@/styles/shared';
 import IndexField, { typedIndex } from './IndexField';
 
@@ -25,7 +25,7 @@ interface MemberDialogProps {
 /** All that the organiser can change about one player. */
 export default function MemberDialog({ trip, member, onDismiss }: MemberDialogProps): ReactElement {
   const { id, name, userId, status } = member;
-  const [asking, setAsking] = useState<'remove' | 'handOver' | null>(null);
+  const [asking, setAsking] = useState<'remove' | 'handOver' | 'giveBack' | null>(null);
   const form = useForm({
     schema: memberChange,
     initial: {
@@ -82,9 +82,24 @@ export default function MemberDialog({ trip, member, onDismiss }: MemberDialogPr
           {userId && !invited && (
             <ListRow icon="account-star-outline" title="Make organiser" onPress={() => setAsking('handOver')} />
           )}
+          {userId && member.guestName && (
+            <ListRow
+              icon="undo"
+              title={`Give the place back to ${member.guestName}`}
+              onPress={() => setAsking('giveBack')}
+            />
+          )}
           <ListRow icon="account-remove-outline" title={removal} danger onPress={() => setAsking('remove')} />
         </View>
       )}
+      <ConfirmDialog
+        visible={asking === 'giveBack'}
+        title="Undo this claim?"
+        message={`The guest ${member.guestName} gets the place and its scores back. ${name} stays on the trip.`}
+        confirmLabel="Give back"
+        onConfirm={() => undoClaim(trip.id, id).then(onDismiss)}
+        onDismiss={() => setAsking(null)}
+      />
       <ConfirmDialog
         visible={asking === 'handOver'}
         title={`Make ${name} the organiser?`}

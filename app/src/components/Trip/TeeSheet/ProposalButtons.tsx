@@ -6,9 +6,9 @@ import ListRow from '@/components/common/ListRow';
 import PillButton from '@/components/common/PillButton';
 import Sheet from '@/components/common/Sheet';
 import { useAction } from '@/hooks/useAction';
-import { unstartedSheets, type Proposal } from '@/hooks/useFoursomes';
+import type { Proposal } from '@/hooks/useFoursomes';
 import { shared } from '@/styles/shared';
-import { roundName } from '@/utils/tripPlan';
+import { roundName, unstartedSheets } from '@/utils/tripPlan';
 
 interface ProposalButtonsProps {
   trip: Trip;
