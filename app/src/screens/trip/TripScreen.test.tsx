@@ -28,7 +28,7 @@ test('a trip opens on the next tee time and the itinerary, and hands directions 
 
   await screen.findByText('With Ben');
   expect(screen.getByText('Leave by 07:20')).toBeOnTheScreen();
-  expect(screen.getByText('25 min drive (estimate)')).toBeOnTheScreen();
+  expect(await screen.findByText('25 min drive (estimate)')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Directions to The Ship Inn' }));
   expect(openUrl).toHaveBeenCalledWith(
     Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=56.19,-2.8&dirflg=d' : 'geo:56.19,-2.8?q=56.19,-2.8',
