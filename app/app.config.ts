@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 import { version } from './package.json';
 
 // Expo reads this file without the bundler, so the theme's colours cannot be imported.
@@ -21,7 +22,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDisplayName: 'Golf Trips' },
+    infoPlist: {
+      CFBundleDisplayName: 'Golf Trips',
+      // The share sheet's "Save Image" writes to the library in the app's name.
+      NSPhotoLibraryAddUsageDescription: 'Save a photo, a video or a recap to your library.',
+      NSLocalNetworkUsageDescription: 'The app reaches its server when that is on your own network.',
+    },
   },
   android: {
     package: appId,
@@ -71,4 +77,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A release build on Android refuses plain HTTP, which is all that a server on a home network speaks. */
+function withPlainHttp(base: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(base, (android) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults).$['android:usesCleartextTraffic'] = 'true';
+    return android;
+  });
+}
+
+export default process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('http:') ? withPlainHttp(config) : config;

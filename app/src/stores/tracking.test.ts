@@ -2,8 +2,9 @@ import { ana } from '@/testing/user';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const mockDisk = new Map<string, string>();
-const mockSystem = { task: null, options: null, refusal: null };
+const mockSystem = { task: null, options: null, refusal: null, inExpoGo: false, watcher: null };
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => mockSystem.inExpoGo }));
 jest.mock('expo-task-manager', () => ({ defineTask: (_name, task) => (mockSystem.task = task) }));
 jest.mock('expo-location', () => ({
   Accuracy: {},
@@ -11,6 +12,10 @@ jest.mock('expo-location', () => ({
   startLocationUpdatesAsync: async (_name, options) => {
     if (mockSystem.refusal) throw mockSystem.refusal;
     mockSystem.options = options;
+  },
+  watchPositionAsync: async (_options, watcher) => {
+    mockSystem.watcher = watcher;
+    return { remove: () => (mockSystem.watcher = null) };
   },
   hasStartedLocationUpdatesAsync: async () => mockSystem.options !== null,
   stopLocationUpdatesAsync: async () => (mockSystem.options = null),
@@ -42,6 +47,7 @@ function deliver(...steps: number[]) {
     coords: { latitude: 56 + (step * 100) / 111_195, longitude: -3, accuracy: 5 },
     timestamp: Date.now() + step * 30_000,
   }));
+  if (mockSystem.watcher) return locations.forEach((location) => mockSystem.watcher(location));
   return mockSystem.task({ data: { locations } });
 }
 
@@ -95,4 +101,15 @@ test('a start that the system refuses leaves nothing running, and a refused resu
     problem: 'Location services are disabled',
     track: { points: { length: 2 } },
   });
+});
+
+it('tracks in Expo Go, which has no background location', async () => {
+  const expoGo = jest.replaceProperty(mockSystem, 'inExpoGo', true);
+  const { startTracking, discardTracking, useTracking } = await launch();
+  await startTracking(ana.id, 'running');
+  await deliver(1, 2, 3);
+  expect(useTracking.getState().track.distanceM).toBeCloseTo(200, -1);
+  await discardTracking();
+  expect(mockSystem.watcher).toBeNull();
+  expoGo.restore();
 });

@@ -22,6 +22,9 @@ class Entry {
     return disk.has(this.uri);
   }
   create() {}
+  write(bytes: Uint8Array) {
+    disk.set(this.uri, [...bytes]);
+  }
   delete() {
     if (!disk.delete(this.uri)) throw new Error(`No file at ${this.uri}`);
   }

@@ -12,7 +12,7 @@ interface PathCardProps {
 const [WIDTH, HEIGHT, MARGIN] = [320, 220, 12];
 
 /** The shape of the way travelled, north up, from a ring to a dot. */
-export default function PathCard({ path }: PathCardProps): ReactElement {
+export default function PathCard({ path }: PathCardProps): ReactElement | null {
   const { colors } = useAppTheme();
   const [first = [0, 0], last = [0, 0]] = [path.coordinates[0], path.coordinates.at(-1)];
   const project = geoMercator()
@@ -24,6 +24,8 @@ export default function PathCard({ path }: PathCardProps): ReactElement {
       ],
       path,
     );
+  // A path that stays on one spot has no scale, and Android's path parser throws on the NaN that follows.
+  if (!Number.isFinite(project.scale())) return null;
   const [start, end] = [project(first), project(last)];
   return (
     <Card>

@@ -52,7 +52,7 @@ export default function MediaPager({ shots, index, onIndexChange, onSwipeDown }:
       const page = shots.find((candidate) => candidate.id === id)!;
       const full = page.kind === 'photo' ? page.uri : null;
       return (
-        <View role="img" aria-label={describeShot(page)} style={sizeOn(stage!, page)}>
+        <View accessible role="img" aria-label={describeShot(page)} style={sizeOn(stage!, page)}>
           {page.item && page.thumbnailUri && <Picture uri={page.thumbnailUri} />}
           {full && <Picture uri={full} contentFit="contain" allowDownscaling={false} />}
         </View>

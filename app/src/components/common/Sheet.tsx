@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFramed } from '@/hooks/useFramed';
 import { FRAME_WIDTH, shared } from '@/styles/shared';
 import { radius, spacing, useAppTheme } from '@/theme';
 import IconAction from './IconAction';
+import SheetWindow from './SheetWindow';
 
 export interface SheetProps {
   visible: boolean;
@@ -25,14 +26,7 @@ export default function Sheet({ visible, title, onDismiss, children, footer, tal
   const framed = useFramed();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      onRequestClose={onDismiss}
-    >
+    <SheetWindow label={title} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={[shared.fill, { backgroundColor: colors.backdrop }]}>
         <View style={[styles.stage, framed && styles.centredStage, { marginTop: insets.top + spacing.xl }]}>
           <View
@@ -65,7 +59,7 @@ export default function Sheet({ visible, title, onDismiss, children, footer, tal
           <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -1,5 +1,6 @@
 import { pathOf } from '@golf/core/activities/track';
 import { useMutation } from '@tanstack/react-query';
+import { isRunningInExpoGo } from 'expo';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { KINDS, trackFigures, VISIBILITY_HINTS } from '@/components/Activity/describe';
@@ -22,7 +23,9 @@ import { activityOf, discardTracking, resumeTracking, useTracking, type Outing }
 const LOCKED_SCREEN =
   Platform.OS === 'web'
     ? 'Keep this page open. A browser stops tracking while the screen is locked.'
-    : 'Tracking goes on while the screen is locked.';
+    : isRunningInExpoGo()
+      ? 'Keep the app open. Expo Go stops tracking while the screen is locked.'
+      : 'Tracking goes on while the screen is locked.';
 
 function useNow(): number {
   const [now, setNow] = useState(Date.now);

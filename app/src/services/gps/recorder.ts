@@ -1,4 +1,5 @@
 import type { Fix } from '@golf/core/activities/track';
+import { isRunningInExpoGo } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
@@ -6,29 +7,37 @@ import { brand } from '@/theme/palette';
 import { fixOf } from './fixOf';
 
 const TASK = 'track-activity';
+const PRECISION = { accuracy: Location.Accuracy.BestForNavigation, timeInterval: 2000 };
 
 /** One fix a line. A file, since a long day's fixes would not fit in AsyncStorage. */
 const log = (): File => new File(Paths.document, 'activity-fixes.jsonl');
 
 let listener: ((fixes: Fix[]) => void) | undefined;
+/** Expo Go has no background location, so there fixes come only while the app is in front. */
+let watch: Location.LocationSubscription | undefined;
 
-// The system may start the app with no screen only to run this, so index.ts imports this module.
-defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
-  const fixes = (data?.locations ?? []).map(fixOf);
+function store(locations: Location.LocationObject[]): void {
+  const fixes = locations.map(fixOf);
   if (fixes.length === 0) return;
   const file = log();
   if (!file.exists) file.create();
   file.write(fixes.map((fix) => `\n${JSON.stringify(fix)}`).join(''), { append: true });
   listener?.(fixes);
-});
+}
+
+// The system may start the app with no screen only to run this, so index.ts imports this module.
+defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => store(data?.locations ?? []));
 
 /** Stores fixes until it is stopped, with the screen locked too. Starting it again does no harm. */
 export async function startRecording(onFixes: (fixes: Fix[]) => void): Promise<void> {
   listener = onFixes;
+  if (isRunningInExpoGo()) {
+    watch ??= await Location.watchPositionAsync(PRECISION, (location) => store([location]));
+    return;
+  }
   await Location.startLocationUpdatesAsync(TASK, {
-    accuracy: Location.Accuracy.BestForNavigation,
+    ...PRECISION,
     activityType: Location.ActivityType.Fitness,
-    timeInterval: 2000,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {
@@ -40,7 +49,9 @@ export async function startRecording(onFixes: (fixes: Fix[]) => void): Promise<v
 }
 
 export async function stopRecording(): Promise<void> {
-  listener = undefined;
+  watch?.remove();
+  listener = watch = undefined;
+  if (isRunningInExpoGo()) return;
   if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
 }
 

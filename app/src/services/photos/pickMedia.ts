@@ -78,6 +78,8 @@ function launch(source: MediaSource): Promise<ImagePicker.ImagePickerResult> {
     mediaTypes: ['images', 'videos'],
     allowsMultipleSelection: true,
     selectionLimit: MOST_AT_ONCE,
+    // Otherwise iOS fails on a video that it has moved to iCloud.
+    shouldDownloadFromNetwork: true,
   });
 }
 
