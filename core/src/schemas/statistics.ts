@@ -59,16 +59,15 @@ export type UserPage = z.infer<typeof userPage>;
 export const metric = z.enum(['average', 'best', 'rounds', 'putts', 'handicap']);
 export type Metric = z.infer<typeof metric>;
 
+/** `?season=&metric=` asks for the defaults. */
+const unlessBlank = <Schema extends z.ZodType>(schema: Schema) => z.preprocess((value) => value || undefined, schema);
+
 const SEASON = 'Must be a year such as 2027';
 export const leaderboardQuery = pageQuery.extend({
-  season: z.coerce
-    .number(SEASON)
-    .int(SEASON)
-    .min(1900, SEASON)
-    .max(2199, SEASON)
-    .optional()
-    .describe('By default, this year'),
-  metric: metric.default('average'),
+  season: unlessBlank(z.coerce.number(SEASON).int(SEASON).min(1900, SEASON).max(2199, SEASON).optional()).describe(
+    'By default, this year',
+  ),
+  metric: unlessBlank(metric.default('average')),
 });
 
 export const leaderboardRow = z.object({ userId: id, displayName: z.string(), value: z.number(), rank: z.int() });

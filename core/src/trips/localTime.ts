@@ -14,7 +14,11 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-const offsetMs = (timeZone: string, at: number): number => Math.round(tzOffset(timeZone, new Date(at)) * MINUTE_MS);
+function offsetMs(timeZone: string, at: number): number {
+  const minutes = tzOffset(timeZone, new Date(at));
+  // An older phone may not know a zone's newest name. Its own zone is right once it is on the trip.
+  return Math.round((Number.isNaN(minutes) ? -new Date(at).getTimezoneOffset() : minutes) * MINUTE_MS);
+}
 
 /** As in RFC 5545, a time that the clocks pass twice is the first, and one that they skip is read on the old clock. */
 export function tripInstant(day: string, time: string, timeZone: string): string {

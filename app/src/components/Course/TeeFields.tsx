@@ -34,7 +34,13 @@ function progress(count: number, holes: number, done: string): string {
 export default function TeeFields({ form }: TeeFieldsProps): ReactElement {
   const { holes, pars, units, strokeIndex, yardages } = form.values;
   const lengths = readLengths(yardages);
-  const row = { inputMode: 'decimal', multiline: true, numberOfLines: 2, maxLength: 400 } as const;
+  const row = {
+    inputMode: 'decimal',
+    multiline: true,
+    numberOfLines: 2,
+    maxLength: 400,
+    placeholder: 'Separate them with a point or a comma',
+  } as const;
   return (
     <>
       <TextField label="Tee name" placeholder="White, Yellow, Red…" maxLength={40} {...form.text('name')} />
