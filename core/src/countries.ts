@@ -1,5 +1,6 @@
 // The names are Unicode CLDR's, by ISO 3166 code. They are a table because phones lack Intl.DisplayNames.
 import names from './countryNames.json';
+import { wordsOf } from './courses/search';
 
 const NAMES: Record<string, string> = names;
 
@@ -17,17 +18,9 @@ export function countryName(code: string): string {
   return NAMES[code] ?? code;
 }
 
-const wordsOf = (text: string): string[] =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.]/g, '')
-    .toLowerCase()
-    .split(/[\s()-]+/)
-    .filter(Boolean);
-
 /** The codes of the countries in which each typed word starts a word, in order of name. */
 export function searchCountries(typed: string): string[] {
-  const starts = wordsOf(typed);
+  const starts = wordsOf(typed.replaceAll('.', ''));
   return Object.keys(NAMES).filter((code) => {
     const words = wordsOf(`${code} ${NAMES[code]} ${ALSO_KNOWN_AS[code] ?? ''}`);
     return starts.every((start) => words.some((word) => word.startsWith(start)));

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from '@/hooks/useForm';
 import { changeCourse } from '@/services/api/courses';
 import CourseFields, { courseDraftSchema, type CourseDraft } from './CourseFields';
-import FormDialog from './FormDialog';
+import FormDialog from '@/components/common/FormDialog';
 
 interface EditCourseDialogProps {
   course: Course;

@@ -6,7 +6,7 @@ import { useForm } from '@/hooks/useForm';
 import { addCourse } from '@/services/api/courses';
 import { useMe } from '@/stores/session';
 import CourseFields, { courseDraftSchema, type CourseDraft } from './CourseFields';
-import FormDialog from './FormDialog';
+import FormDialog from '@/components/common/FormDialog';
 import TeeFields from './TeeFields';
 
 /** The code that ISO 3166 leaves for an unknown country. */

@@ -5,7 +5,7 @@ import Muted from '@/components/common/Muted';
 import { useForm } from '@/hooks/useForm';
 import { saveTee } from '@/services/api/courses';
 import { useMe } from '@/stores/session';
-import FormDialog from './FormDialog';
+import FormDialog from '@/components/common/FormDialog';
 import TeeFields from './TeeFields';
 
 interface TeeDialogProps {

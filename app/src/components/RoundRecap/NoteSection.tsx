@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 import Muted from '@/components/common/Muted';
 import SectionTitle from '@/components/common/SectionTitle';
 import TextField from '@/components/common/TextField';
-import FormDialog from '@/components/Course/FormDialog';
+import FormDialog from '@/components/common/FormDialog';
 import { useForm } from '@/hooks/useForm';
 import { changeDetails } from '@/services/rounds/roundActions';
 import { useMe } from '@/stores/session';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import Muted from '@/components/common/Muted';
 import TextField from '@/components/common/TextField';
-import FormDialog from '@/components/Course/FormDialog';
+import FormDialog from '@/components/common/FormDialog';
 import { useForm } from '@/hooks/useForm';
 import { api } from '@/services/api/client';
 import { refreshRound } from '@/services/rounds/roundActions';

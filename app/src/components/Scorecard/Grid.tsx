@@ -1,10 +1,10 @@
 import type { CellPlace } from '@golf/core/rounds/nextCell';
 import type { Round } from '@golf/core/schemas/round';
+import type { HoleBests } from '@golf/core/schemas/score';
 import { teeOf } from '@golf/core/scoring/holes';
 import { Fragment, memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFramed } from '@/hooks/useFramed';
-import { useHoleBests } from '@/hooks/useHoleBests';
 import { useStable } from '@/hooks/useStable';
 import { FRAME_WIDTH, shared } from '@/styles/shared';
 import { useAppTheme } from '@/theme';
@@ -18,13 +18,14 @@ import TotalsRows from './TotalsRows';
 interface GridProps {
   round: Round;
   userId: string;
+  bests: HoleBests | undefined;
   cursor: CellPlace | null;
   nextHole: number | null;
   onChoose: (place: CellPlace) => void;
 }
 
 /** The card: holes as rows and players as columns, between pinned names and totals. */
-function Grid({ round, userId, cursor, nextHole, onChoose }: GridProps): ReactElement {
+function Grid({ round, userId, bests, cursor, nextHole, onChoose }: GridProps): ReactElement {
   const { colors } = useAppTheme();
   const { players } = round;
   const window = useWindowDimensions();
@@ -35,9 +36,8 @@ function Grid({ round, userId, cursor, nextHole, onChoose }: GridProps): ReactEl
   const hasNet = players.some((player) => player.courseHandicap !== null && teeOf(round, player).strokeIndex);
   const switchNet = useCallback(() => setWantsNet((wanted) => !wanted), []);
   const net = hasNet && wantsNet;
-  const bests = useHoleBests(round);
   const view = useMemo(() => ({ userId, net, bests }), [userId, net, bests]);
-  const model = useStable(cardModel(round, view));
+  const model = useStable(useMemo(() => cardModel(round, view), [round, view]));
   const names = useMemo(() => players.map(({ name }) => name), [players]);
 
   const scroller = useRef<ScrollView>(null);

@@ -1,5 +1,5 @@
 import type { CellPlace } from '@golf/core/rounds/nextCell';
-import type { Round, RoundPlayer } from '@golf/core/schemas/round';
+import type { Round } from '@golf/core/schemas/round';
 import { parOn, teeOf } from '@golf/core/scoring/holes';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -17,7 +17,6 @@ import PadStepper from './PadStepper';
 
 interface ScorePadProps {
   round: Round;
-  player: RoundPlayer;
   cursor: CellPlace;
   pad: Pad;
 }
@@ -25,13 +24,15 @@ interface ScorePadProps {
 // The icons stay as they are from tap to tap.
 const PadIcon = memo(IconAction);
 
-function ScorePad({ round, player, cursor, pad }: ScorePadProps): ReactElement {
+function ScorePad({ round, cursor, pad }: ScorePadProps): ReactElement | null {
   const { colors } = useAppTheme();
   const me = useMe();
   const keys = useStore(pad.store, (state) => state.keys);
   const [showingHistory, setShowingHistory] = useState(false);
   const showHistory = useCallback(() => setShowingHistory(true), []);
 
+  const player = round.players.find(({ id }) => id === cursor.roundPlayerId);
+  if (!player) return null;
   const { hole } = cursor;
   const tee = teeOf(round, player);
   const par = parOn(tee, hole);

@@ -1,6 +1,7 @@
 import { gameStandings } from '@golf/core/games/standings';
 import { cellToResume } from '@golf/core/rounds/nextCell';
 import type { Round } from '@golf/core/schemas/round';
+import type { HoleBests } from '@golf/core/schemas/score';
 import { cardGaps } from '@golf/core/scoring/gaps';
 import { playingOrder } from '@golf/core/scoring/holes';
 import { useNavigation } from '@react-navigation/native';
@@ -9,7 +10,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { usePadKeyboard } from '@/hooks/usePadKeyboard';
-import { useStable } from '@/hooks/useStable';
 import { engine } from '@/services/sync/connection';
 import { createPad, type Pad } from '@/stores/pad';
 import { useMe } from '@/stores/session';
@@ -23,11 +23,11 @@ import ScorecardHeader from './ScorecardHeader';
 import ScorecardMenu from './ScorecardMenu';
 import ScorePad from './ScorePad';
 import SyncNotices from './SyncNotices';
-import WolfPrompt from './WolfPrompt';
-import { wolfQuestions } from './wolfQuestions';
+import WolfPrompts from './WolfPrompts';
 
-interface ScorecardProps {
+export interface ScorecardProps {
   round: Round;
+  bests: HoleBests | undefined;
   locking: boolean;
   /** The last lock was refused because the card had changed. */
   askingAgain: boolean;
@@ -55,7 +55,14 @@ function progressOf(round: Round, hole: number | null): string {
   return hole ? `Hole ${hole}` : 'Last hole played';
 }
 
-export default function Scorecard({ round, locking, askingAgain, onLocking, onRecap }: ScorecardProps): ReactElement {
+export default function Scorecard({
+  round,
+  bests,
+  locking,
+  askingAgain,
+  onLocking,
+  onRecap,
+}: ScorecardProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -73,32 +80,30 @@ export default function Scorecard({ round, locking, askingAgain, onLocking, onRe
   // The host can remove the chosen cell's player or hole from another phone.
   const order = playingOrder(round);
   const chosen = useStore(pad.store, (state) => state.cursor);
-  const player = round.players.find(({ id }) => id === chosen?.roundPlayerId);
-  const cursor = player && chosen && order.includes(chosen.hole) ? chosen : null;
+  const seated = round.players.some(({ id }) => id === chosen?.roundPlayerId);
+  const cursor = seated && chosen && order.includes(chosen.hole) ? chosen : null;
   const hole = cursor?.hole ?? holeInPlay(round, userId);
 
-  // The score and its total paint first, and the games follow in the next frame.
-  const settled = useDeferredValue(round);
-  const standings = useMemo(() => gameStandings(settled), [settled]);
-  const questions = useStable(wolfQuestions(round, standings, cursor?.hole, userId));
+  // The cell and its total paint first. The games and the words around the card follow in the next frame.
+  const later = useDeferredValue(useMemo(() => ({ round, cursor, hole }), [round, cursor, hole]));
+  const standings = useMemo(() => gameStandings(later.round), [later.round]);
+  const padView = cursor && later.cursor ? later : { round, cursor, hole };
   const mayLock = round.hostId === userId && round.status !== 'locked';
 
   return (
     <View style={[shared.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <ScorecardHeader
         courseName={round.courseName}
-        progress={progressOf(round, hole)}
+        progress={progressOf(later.round, later.hole)}
         onMenu={round.myVisibility ? openMenu : undefined}
       />
       <SyncNotices roundId={roundId} />
       <GameStrip standings={standings} onOpen={openGame} />
-      <Grid round={round} userId={userId} cursor={cursor} nextHole={hole} onChoose={pad.choose} />
+      <Grid round={round} userId={userId} bests={bests} cursor={cursor} nextHole={hole} onChoose={pad.choose} />
       <View style={[styles.controls, { backgroundColor: colors.cardBand, paddingBottom: insets.bottom + 6 }]}>
-        {questions.map((question) => (
-          <WolfPrompt key={question.sideGameId} roundId={roundId} question={question} />
-        ))}
-        {cursor && player ? (
-          <ScorePad round={round} player={player} cursor={cursor} pad={pad} />
+        <WolfPrompts round={padView.round} standings={standings} hole={padView.cursor?.hole} userId={userId} />
+        {padView.cursor ? (
+          <ScorePad round={padView.round} cursor={padView.cursor} pad={pad} />
         ) : (
           <NextStepBar
             round={round}

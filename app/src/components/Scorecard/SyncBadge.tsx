@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import type { SyncState } from '@/services/sync/state';
@@ -12,12 +12,8 @@ function syncWords({ entries, online, unstoredIds }: SyncState): string {
   return waiting > 0 ? `${waiting} waiting` : 'Saved';
 }
 
-const BadgeIcon = memo(Icon);
-
-/** Always says whether the server has everything: Saved, how many are waiting, or Offline. */
-export default function SyncBadge(): ReactElement {
+const Badge = memo(function Badge({ words }: { words: string }): ReactElement {
   const { colors } = useAppTheme();
-  const words = useSync(syncWords);
   const { ground, color, icon } = words.startsWith('Storage')
     ? { ground: colors.errorContainer, color: colors.onErrorContainer, icon: 'alert-circle-outline' }
     : words.startsWith('Offline')
@@ -25,12 +21,17 @@ export default function SyncBadge(): ReactElement {
       : { ground: undefined, color: colors.primary, icon: 'cloud-outline' };
   return (
     <View style={[styles.badge, { backgroundColor: ground }]}>
-      <BadgeIcon source={icon} size={16} color={color} />
+      <Icon source={icon} size={16} color={color} />
       <Text maxFontSizeMultiplier={1.2} style={[styles.words, { color }]}>
         {words}
       </Text>
     </View>
   );
+});
+
+/** Always says whether the server has everything: Saved, how many are waiting, or Offline. */
+export default function SyncBadge(): ReactElement {
+  return <Badge words={useDeferredValue(useSync(syncWords))} />;
 }
 
 const styles = StyleSheet.create({

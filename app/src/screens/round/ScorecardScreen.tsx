@@ -3,14 +3,16 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import QueryView from '@/components/common/QueryView';
 import ScreenLayout from '@/components/common/ScreenLayout';
 import ScrollBody from '@/components/common/ScrollBody';
-import Scorecard from '@/components/Scorecard/Scorecard';
+import LiveScorecard from '@/components/Scorecard/LiveScorecard';
 import RefusedWrites from '@/components/Sync/RefusedWrites';
-import { useQueued, useRound } from '@/hooks/useRound';
+import { useHoleBests } from '@/hooks/useHoleBests';
+import { useQueued, useRoundPart } from '@/hooks/useRound';
 import type { ScreenProps } from '@/navigation/types';
 
 export default function ScorecardScreen({ route, navigation }: ScreenProps<'Scorecard'>): ReactElement {
   const { roundId, lock } = route.params;
-  const query = useRound(roundId);
+  const query = useRoundPart(roundId, ({ status, courseId }) => ({ status, courseId }));
+  const bests = useHoleBests(query.data);
   const status = query.data?.status;
 
   // A round that locks in front of you moves on to its recap. One opened locked stays to be read.
@@ -41,8 +43,9 @@ export default function ScorecardScreen({ route, navigation }: ScreenProps<'Scor
     );
   }
   return (
-    <Scorecard
-      round={query.data}
+    <LiveScorecard
+      roundId={roundId}
+      bests={bests}
       locking={locking && focused}
       askingAgain={askingAgain}
       onLocking={setLocking}

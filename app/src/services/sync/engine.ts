@@ -12,7 +12,7 @@ import type { Device } from './state';
 import { roundIdOf, type Request, type Write } from './writes';
 
 /** Long enough for the tap to paint first, and for quick taps to share a request. */
-const SEND_DELAY_MS = 60;
+const SEND_DELAY_MS = 100;
 const OPEN_ROUNDS_FETCHED = 15;
 
 /** One signed-in user's syncing on one phone or tab. It knows nothing of React, sockets or the platform. */

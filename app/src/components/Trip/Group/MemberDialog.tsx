@@ -10,7 +10,7 @@ import Field from '@/components/common/Field';
 import IconAction from '@/components/common/IconAction';
 import ListRow from '@/components/common/ListRow';
 import TextField from '@/components/common/TextField';
-import FormDialog from '@/components/Course/FormDialog';
+import FormDialog from '@/components/common/FormDialog';
 import { useForm } from '@/hooks/useForm';
 import { changeMember, changeTrip, removeMember, undoClaim } from '@/services/api/trips';
 import { shared } from '@/styles/shared';

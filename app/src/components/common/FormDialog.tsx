@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import ConfirmDialog from '@/components/common/ConfirmDialog';
-import Notice from '@/components/common/Notice';
-import PillButton from '@/components/common/PillButton';
-import Sheet from '@/components/common/Sheet';
+import ConfirmDialog from './ConfirmDialog';
+import Notice from './Notice';
+import PillButton from './PillButton';
+import Sheet from './Sheet';
 import type { Form } from '@/hooks/useForm';
 
 interface FormDialogProps {
