@@ -338,7 +338,7 @@ test('an organiser moves the dates, takes a suggestion, links a round and correc
   await page.getByLabel('Trip index').fill('-3');
   await button(page, 'Save').click();
   await expect(page.getByText(/Leave out the minus/)).toBeVisible();
-  await screenshot(page, 'trip-adjust');
+  await look(page, 'adjust');
   await page.getByLabel('Trip index').fill('+3');
   await button(page, 'Save').click();
   await expect(button(page, /^2, Ana, \+10, 82 strokes.*\+2 adjusted/)).toBeVisible();

@@ -24,7 +24,7 @@ function detailsOf(round: Round, player: RoundPlayer, result: PlayerResult): str
     round.tees.length > 1 && `${teeOf(round, player).name} tee`,
     player.withdrawn && 'Withdrew',
     !result.complete && counted(result.holesPlayed, 'hole'),
-    result.putts !== null && counted(result.putts, 'putt'),
+    result.putts !== null && counted(result.putts, 'putt').replace(' ', '\u00a0'),
   ];
   return details.filter((detail) => detail !== false);
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { create } from 'zustand';
 
 export interface SheetWindowProps {
   label: string;
@@ -7,10 +8,20 @@ export interface SheetWindowProps {
   children: ReactNode;
 }
 
+/** The open sheets, the one in front last. */
+const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
+
 /** Lifts a sheet above the whole app, for as long as it is mounted. */
 export default function SheetWindow({ label, onRequestClose, children }: SheetWindowProps): ReactElement {
+  const id = useId();
+  useEffect(() => {
+    useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  const covered = useOpenSheets(({ ids }) => ids.slice(0, -1).includes(id));
   return (
     <Modal
+      aria-hidden={covered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
