@@ -69,7 +69,7 @@ test('a photo taken with no signal survives a reload, and is sent once', async (
   await page.reload();
   await button(page, 'Camera, hole 7, 1 added').click();
   const pending = button(page, 'Photo by you, hole 7, pending');
-  await expect(pending.locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  await expect(pending.locator('img').last()).toHaveJSProperty('naturalWidth', 1600);
   await screenshot(page, 'pending');
 
   await context.setOffline(false);

@@ -133,6 +133,30 @@ test('ten long names fit with five games running, and no fast tap is dropped on 
     await expect(card.cell(round.players[seat].name, 12, strokes)).toBeVisible();
 });
 
+test('two thumbs that overlap enter two scores, and a finger that slides off a key enters none', async ({ golfer }) => {
+  const ana = await golfer('Ana');
+  const card = await open(ana, await startRound(ana, [ana, 'Ben', 'Cara']));
+  const devtools = await ana.context.newCDPSession(ana.page);
+  const touch = (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  async function on(strokes, id) {
+    const { x, y } = await card.key(strokes).boundingBox();
+    return { id, x: x + 20, y: y + 20 };
+  }
+  const [left, right] = [await on(2, 1), await on(6, 2)];
+
+  await touch('touchStart', left);
+  await touch('touchStart', left, right);
+  await touch('touchEnd', left);
+  await touch('touchEnd');
+  await touch('touchStart', left);
+  await touch('touchMove', { ...left, x: left.x + 60 });
+  await touch('touchEnd');
+  await card.key(7).tap();
+  for (const [name, strokes] of Object.entries({ Ana: 2, Ben: 6, Cara: 7 }))
+    await expect(card.cell(name, 1, strokes)).toBeVisible();
+  await expect(card.cell('Ana', 2, 'no score')).toBeVisible();
+});
+
 test('a reload and a correction both come back to the next empty cell', async ({ golfer }) => {
   const ana = await golfer('Ana');
   const round = await startRound(ana, [ana, 'Ben', 'Cara', 'Dev'], { games: () => [{ type: 'skins' }] });

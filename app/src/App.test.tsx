@@ -11,7 +11,7 @@ import App from './App';
 import { startApp } from './startApp';
 
 jest.mock('@/services/sync/socket', () => ({ createSocket: () => ({ reconnect() {}, close() {} }) }));
-jest.mock('expo-location', () => ({ getForegroundPermissionsAsync: async () => ({ status: 'denied' }) }));
+jest.mock('expo-location', () => ({ Accuracy: {}, getForegroundPermissionsAsync: async () => ({ status: 'denied' }) }));
 
 const NO_ITEMS = { items: [], nextCursor: null };
 const SLOW = { timeout: 40_000 };

@@ -1,7 +1,8 @@
 import compress from '@fastify/compress';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { requireSessions } from '../accounts/sessions';
 import { guardStandIn } from '../accounts/standIn';
 import type { Config } from '../config';
@@ -52,7 +53,12 @@ export async function createHttpServer(config: Config): Promise<FastifyInstance>
     pluginTimeout: 0,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // A reply keeps only its schema's fields. The type provider's serialiser encodes, which zod does not compile.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => Promise.reject(notFound('route')));
   acceptEmptyJson(app);

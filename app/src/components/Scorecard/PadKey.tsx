@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { memo, type ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text, type ViewStyle } from 'react-native';
 import { radius, TAP_TARGET, useAppTheme } from '@/theme';
+import { keyTouch } from './keyTouch';
 
 interface PadKeyProps {
   label: string;
@@ -40,6 +41,7 @@ function PadKey({
       aria-label={name ?? label}
       disabled={disabled}
       onPress={press}
+      {...(!disabled && keyTouch(press))}
       style={({ pressed }) => [
         styles.key,
         { backgroundColor: disabled ? colors.surfaceDisabled : ground, borderColor: colors.outlineVariant },

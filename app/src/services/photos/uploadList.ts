@@ -31,7 +31,10 @@ async function show(upload: Upload): Promise<void> {
 export async function loadUploads(userId: string | undefined): Promise<void> {
   useUploads.setState(NO_UPLOADS);
   const stored = userId ? await readStored<Upload>(AsyncStorage, prefixOf(userId)) : [];
-  for (const upload of stored.sort((a, b) => a.addedAt - b.addedAt)) if (!findUpload(upload.id)) await show(upload);
+  for (const upload of stored.sort((a, b) => a.addedAt - b.addedAt)) {
+    // Leaving a page cuts its reads short, so a file that could not be prepared may be perfectly sound.
+    if (!findUpload(upload.id)) await show(upload.compressed ? upload : { ...upload, problem: null });
+  }
 }
 
 /** Takes an upload whose file has been staged. */
