@@ -18,7 +18,8 @@ export default function SheetWindow({ label, onRequestClose, children }: SheetWi
     useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
-  const covered = useOpenSheets(({ ids }) => ids.slice(0, -1).includes(id));
+  // Android hides a covered dialog from screen readers by itself.
+  const covered = useOpenSheets(({ ids }) => Platform.OS === 'web' && ids.slice(0, -1).includes(id));
   return (
     <Modal
       aria-hidden={covered}
