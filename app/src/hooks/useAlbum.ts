@@ -14,15 +14,16 @@ export interface AlbumView {
   query: UseInfiniteQueryResult<MediaItem[]>;
 }
 
-/** What this device has yet to send to an album, which for a trip includes its rounds. */
-export function usePendingShots({ roundId, tripId }: Album): Shot[] {
+/** What this device has yet to send to an album, which for a trip includes its rounds. With no album, all of it. */
+export function usePendingShots(album?: Album): Shot[] {
+  const { roundId, tripId } = album ?? {};
   const roundIds = useSync(
     useShallow(({ rounds }) =>
       roundId ? [roundId] : Object.keys(rounds).filter((id) => rounds[id]!.tripId === tripId),
     ),
   );
-  const belongs = ({ album }: Upload): boolean =>
-    album.roundId ? roundIds.includes(album.roundId) : album.tripId === tripId;
+  const belongs = ({ album: own }: Upload): boolean =>
+    !album || (own.roundId ? roundIds.includes(own.roundId) : own.tripId === tripId);
   const uploads = useUploads(useShallow((state) => state.uploads.filter(belongs)));
   const uris = useUploads((state) => state.uris);
   return useMemo(() => uploads.map((upload) => pendingShotOf(upload, uris)), [uploads, uris]);
@@ -41,12 +42,12 @@ export function useAlbum(album: Album): AlbumView {
   const query = usePagedQuery<MediaItem>(albumKey(album), albumPath(album), { offline: true });
   const pending = usePendingShots(album);
   const { data } = query;
-  const { roundId, tripId } = album;
+  const ofRound = album.roundId !== undefined;
   const shots = useMemo(() => {
     const byId = new Map([...pending, ...(data ?? []).map(shotOf)].map((shot) => [shot.id, shot]));
-    return inAlbumOrder({ roundId, tripId } as Album, [...byId.values()]);
-  }, [data, pending, roundId, tripId]);
+    return inAlbumOrder([...byId.values()], ofRound);
+  }, [data, pending, ofRound]);
   const view = { shots, query };
-  useMorePages(view, Boolean(roundId));
+  useMorePages(view, ofRound);
   return view;
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
@@ -19,8 +19,6 @@ import TileRow, { inRows, TILE_GAP } from './TileRow';
 
 interface TripGalleryProps {
   tripId: string;
-  /** Scrolls with the gallery, above it. */
-  header?: ReactNode;
 }
 
 type Row = { key: string; shots: Shot[] } | { key: string; day: string; courses: string };
@@ -34,7 +32,7 @@ function rowsOf(shots: Shot[]): Row[] {
 }
 
 /** A trip's photos and videos by day, newest first. It draws, and so fetches, only the rows near the screen. */
-export default function TripGallery({ tripId, header }: TripGalleryProps): ReactElement {
+export default function TripGallery({ tripId }: TripGalleryProps): ReactElement {
   const album = { tripId };
   const { shots, query } = useAlbum(album);
   const rows = useMemo(() => rowsOf(shots), [shots]);
@@ -63,7 +61,6 @@ export default function TripGallery({ tripId, header }: TripGalleryProps): React
       contentContainerStyle={[styles.content, { paddingBottom }]}
       ListHeaderComponent={
         <View style={shared.stack}>
-          {header}
           <AddMediaButton album={album} worded />
           <FailedUploads album={album} />
         </View>

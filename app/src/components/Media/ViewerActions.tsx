@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import IconAction from '@/components/common/IconAction';
-import { deleteShot, shareMedia } from '@/services/photos/shotActions';
+import { useAction } from '@/hooks/useAction';
+import { deleteShot, shareShot } from '@/services/photos/shotActions';
 import type { Shot } from '@/services/photos/shots';
-import { showError } from '@/services/toast';
 import { useMe } from '@/stores/session';
 import { brand } from '@/theme';
 import MoveToHoleDialog from './MoveToHoleDialog';
@@ -16,7 +15,7 @@ interface ViewerActionsProps {
 /** Share for everyone, and move and delete for the owner. */
 export default function ViewerActions({ shot }: ViewerActionsProps): ReactElement {
   const [dialog, setDialog] = useState<'move' | 'delete' | null>(null);
-  const share = useMutation({ mutationFn: shareMedia, onError: showError, gcTime: 0 });
+  const share = useAction(shareShot);
   const { item, upload } = shot;
   const me = useMe();
   const mine = !item || item.ownerId === me.id;
@@ -24,14 +23,12 @@ export default function ViewerActions({ shot }: ViewerActionsProps): ReactElemen
   const close = (): void => setDialog(null);
   return (
     <>
-      {item && (
-        <IconAction
-          icon={share.isPending ? 'timer-sand' : 'share-variant'}
-          label="Share or save"
-          color={brand.white}
-          onPress={() => !share.isPending && share.mutate(item)}
-        />
-      )}
+      <IconAction
+        icon={share.isPending ? 'timer-sand' : 'share-variant'}
+        label="Share or save"
+        color={brand.white}
+        onPress={() => !share.isPending && share.mutate(shot)}
+      />
       {mine && roundId && (
         <IconAction
           icon="flag-outline"

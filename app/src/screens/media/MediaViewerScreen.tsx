@@ -1,132 +1,42 @@
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
 import EmptyState from '@/components/common/EmptyState';
-import IconAction from '@/components/common/IconAction';
 import Loading from '@/components/common/Loading';
-import Notice from '@/components/common/Notice';
 import QueryView from '@/components/common/QueryView';
-import ScreenLayout from '@/components/common/ScreenLayout';
-import MediaPager from '@/components/Media/MediaPager';
-import ViewerActions from '@/components/Media/ViewerActions';
-import { useAlbum, useMorePages } from '@/hooks/useAlbum';
-import { goBack } from '@/navigation/navigationRef';
+import ShotViewer, { type ShotViewerProps } from '@/components/Media/ShotViewer';
+import { useAlbum, useMorePages, usePendingShots } from '@/hooks/useAlbum';
 import type { ScreenProps } from '@/navigation/types';
-import type { Shot } from '@/services/photos/shots';
-import { retryUpload } from '@/services/photos/uploadQueue';
-import { useUploads } from '@/stores/uploads';
-import { shared } from '@/styles/shared';
-import { brand, spacing, TAP_TARGET } from '@/theme';
-import { formatDay } from '@/utils/dates';
+import type { Album } from '@/stores/uploads';
+
+type Shown = Pick<ShotViewerProps, 'mediaId' | 'onShow'>;
 
 /** The next page is fetched this many swipes before it is needed. */
 const LOOK_AHEAD = 5;
 
-function titleOf({ hole, item, day }: Shot): string {
-  return [hole && `Hole ${hole}`, item?.courseName].filter(Boolean).join(' · ') || formatDay(day);
-}
+const notFound = <EmptyState icon="image-off-outline" title="Not found" message="It may have been deleted." />;
 
-function bylineOf({ item, hole, day }: Shot, progress: number | null): string {
-  if (!item) return progress === null ? 'Not sent yet' : `Sending, ${Math.round(progress * 100)}%`;
-  return hole || item.courseName ? `${item.ownerName} · ${formatDay(day)}` : item.ownerName;
-}
-
-export default function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
-  const { mediaId, roundId, tripId = '' } = route.params;
-  const album = useAlbum(roundId ? { roundId } : { tripId });
-  const { shots, query } = album;
-  const found = shots.findIndex(({ id }) => id === mediaId);
-  // When the one in view is deleted, its neighbour takes its place.
-  const lastIndex = useRef(-1);
-  const index = found >= 0 ? found : Math.min(lastIndex.current, shots.length - 1);
-  const shot = shots[index];
-  const progress = useUploads(({ sending }) => (sending?.id === mediaId ? sending.progress : null));
-  useMorePages(album, !shot || index >= shots.length - LOOK_AHEAD);
-
-  const shownId = shot?.id;
-  useEffect(() => {
-    if (!shownId && lastIndex.current >= 0) goBack();
-    if (shownId && shownId !== mediaId) navigation.setParams({ mediaId: shownId });
-    lastIndex.current = index;
-  }, [index, mediaId, navigation, shownId]);
-
-  if (!shot) {
-    return (
-      <ScreenLayout title="Photo">
-        <QueryView query={query}>
-          {() =>
-            query.isFetching ? (
-              <Loading />
-            ) : (
-              <EmptyState icon="image-off-outline" title="Not found" message="It may have been deleted." />
-            )
-          }
-        </QueryView>
-      </ScreenLayout>
-    );
-  }
-
-  const show = (at: number): void => shots[at] && navigation.setParams({ mediaId: shots[at].id });
-  const arrow = (icon: string, label: string, at: number): ReactElement =>
-    shots[at] ? (
-      <IconAction icon={icon} label={label} color={brand.white} onPress={() => show(at)} />
-    ) : (
-      <View style={styles.noArrow} />
-    );
-
+function AlbumViewer({ album, ...shown }: Shown & { album: Album }): ReactElement {
+  const view = useAlbum(album);
+  const { shots, query } = view;
+  const index = shots.findIndex(({ id }) => id === shown.mediaId);
+  useMorePages(view, index < 0 || index >= shots.length - LOOK_AHEAD);
   return (
-    <SafeAreaView style={styles.screen}>
-      <StatusBar style="light" />
-      <View style={styles.bar}>
-        <IconAction icon="close" label="Close" color={brand.white} onPress={goBack} />
-        <Text variant="titleSmall" style={[shared.grow, shared.figures, styles.ink]}>
-          {`${index + 1} of ${shots.length}${query.hasNextPage ? '+' : ''}`}
-        </Text>
-        <ViewerActions key={shot.id} shot={shot} />
-      </View>
-      <MediaPager shots={shots} index={index} onIndexChange={show} onSwipeDown={goBack} />
-      {shot.upload?.problem && (
-        <View style={styles.problem}>
-          <Notice tone="error" action={{ label: 'Retry', onPress: () => void retryUpload(shot.id) }}>
-            {`The upload failed. ${shot.upload.problem}`}
-          </Notice>
-        </View>
-      )}
-      <View style={styles.bar}>
-        {arrow('chevron-left', 'Previous', index - 1)}
-        <View aria-live="polite" style={shared.grow}>
-          <Text
-            role="heading"
-            aria-level={1}
-            variant="titleMedium"
-            numberOfLines={1}
-            style={[shared.bold, shared.centred, styles.ink]}
-          >
-            {titleOf(shot)}
-          </Text>
-          <Text variant="bodyMedium" numberOfLines={1} style={[shared.centred, styles.byline]}>
-            {bylineOf(shot, progress)}
-          </Text>
-        </View>
-        {arrow('chevron-right', 'Next', index + 1)}
-      </View>
-    </SafeAreaView>
+    <ShotViewer shots={shots} more={query.hasNextPage} {...shown}>
+      <QueryView query={query}>{() => (query.isFetching ? <Loading /> : notFound)}</QueryView>
+    </ShotViewer>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: brand.black },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 6,
-    paddingVertical: spacing.sm,
-  },
-  ink: { color: brand.white },
-  byline: { color: brand.paleGreen },
-  noArrow: { width: TAP_TARGET },
-  problem: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
+function UnsentViewer(shown: Shown): ReactElement {
+  return (
+    <ShotViewer shots={usePendingShots()} {...shown}>
+      {notFound}
+    </ShotViewer>
+  );
+}
+
+export default function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
+  const { mediaId, roundId, tripId } = route.params;
+  const shown = { mediaId, onShow: (id: string) => navigation.setParams({ mediaId: id }) };
+  if (roundId) return <AlbumViewer album={{ roundId }} {...shown} />;
+  return tripId ? <AlbumViewer album={{ tripId }} {...shown} /> : <UnsentViewer {...shown} />;
+}

@@ -1,6 +1,6 @@
 import type { MediaItem, MediaKind } from '@golf/core/schemas/media';
 import { absoluteUrl } from '@/services/api/client';
-import type { Album, Upload } from '@/stores/uploads';
+import type { Upload } from '@/stores/uploads';
 
 /** A photo or video as a gallery shows it: the server's, or one that is still on this device. */
 export type Shot = {
@@ -30,11 +30,11 @@ export function pendingShotOf(upload: Upload, uris: Record<string, string>): Sho
 }
 
 /** The server's own order: a round by hole, and a trip newest first. */
-export function inAlbumOrder(album: Album, shots: Shot[]): Shot[] {
+export function inAlbumOrder(shots: Shot[], ofRound: boolean): Shot[] {
   const keyOf = ({ hole, day, cameraTime, id }: Shot): string =>
-    `${album.roundId ? String(hole ?? 99).padStart(2, '0') : day} ${cameraTime} ${id}`;
+    `${ofRound ? String(hole ?? 99).padStart(2, '0') : day} ${cameraTime} ${id}`;
   const sorted = [...shots].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
-  return album.roundId ? sorted : sorted.reverse();
+  return ofRound ? sorted : sorted.reverse();
 }
 
 /** Runs of neighbours that share a key. */

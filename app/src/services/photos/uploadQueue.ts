@@ -1,12 +1,12 @@
 /** Sends uploads one at a time, apart from the score queue, so that neither waits for the other. */
 import { onlineManager } from '@tanstack/react-query';
 import { api, ApiError, hasStatus } from '@/services/api/client';
+import { onSent } from '@/services/sync/events';
 import { entriesOf } from '@/services/sync/writes';
 import { showError } from '@/services/toast';
 import { useSession } from '@/stores/session';
 import { useSync } from '@/stores/sync';
 import { useUploads, type Upload } from '@/stores/uploads';
-import { onSent } from '@/services/sync/events';
 import { deleteMedia, moveMedia, showUploaded } from './mediaQueries';
 import { recoverInterruptedPick } from './pickMedia';
 import { changeUpload, findUpload, isStored, loadUploads, removeUpload } from './uploadList';
