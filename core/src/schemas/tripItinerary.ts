@@ -46,6 +46,7 @@ export const itineraryItem = z.object({
   notes: z.string().nullable(),
   teeSheetId: id.nullable().describe("Set on a group's tee time, which has the group's id"),
   roundId: id.nullable(),
+  minutes: z.int().describe("How long a group's round is taken to last; 0 for any other item"),
   driveMinutes: z.int().nullable().describe('From the previous item with a place'),
   driveEstimated: z.boolean().describe('The minutes come from the distance, not from roads'),
   lateMinutes: z.int().describe('By how much the drive overruns the gap before this item; 0 where it fits'),

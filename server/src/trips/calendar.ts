@@ -22,7 +22,7 @@ export async function calendarFile(trip: TripRow, stops: Stop[], viewerId: strin
     calendar.createEvent({
       id: stop.id,
       start: new Date(stop.startAt),
-      end: new Date(Date.parse(stop.startAt) + (stop.minutes ?? USUAL_MINUTES) * MINUTE_MS),
+      end: new Date(Date.parse(stop.startAt) + (stop.minutes || USUAL_MINUTES) * MINUTE_MS),
       summary: plain(stop.courseName ? `${mine ? 'Your tee time' : stop.title}, ${stop.courseName}` : stop.title),
       description: plain([group, stop.notes].filter(Boolean).join('\n')) || null,
       location: stop.placeName ? { ...place, title: plain(stop.placeName) } : place,

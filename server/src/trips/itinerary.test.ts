@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { addCourse, score } from '../testing/rounds';
+import { addCourse, PARS, score } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
 import { addItem, DAYS, ST_ANDREWS, startTrip, teeSheetOn } from '../testing/trips';
 
@@ -90,6 +90,16 @@ describe('items', () => {
     expect(minutes).toBeGreaterThan(30);
     expect(await itemsOf(trip, 'driveMinutes')).toEqual([null, null, minutes]);
     expect(await itemsOf(trip, 'lateMinutes')).toEqual([0, 0, minutes - 30]);
+  });
+
+  it("allow two hours for each nine of a group's round", async () => {
+    const trip = await startTrip(ana);
+    const nine = await addCourse(ana, { pars: PARS.slice(0, 9), rating: 36, strokeIndex: null });
+    await teeSheetOn(trip, nine, { firstTime: '08:00' }).save([['Ana']]);
+    await addItem(trip, { time: '11:00', ...CRAIL });
+    await teeSheetOn(trip, course, { firstTime: '13:00' }).save([['Ana']]);
+    expect(await itemsOf(trip, 'minutes')).toEqual([120, 0, 240]);
+    expect(await itemsOf(trip, 'lateMinutes')).toEqual([0, 0, 0]);
   });
 
   it('go by time unless moved, until their time changes', async () => {

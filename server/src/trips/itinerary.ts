@@ -21,8 +21,8 @@ import { itineraryItems, teeSheets, trips } from './tables';
 export type Stop = typeof itineraryItems.$inferSelect & {
   startAt: string;
   timeZone: string;
-  /** How long it lasts, where that is known. */
-  minutes: number | null;
+  /** How long it lasts, or 0 where that is not known. */
+  minutes: number;
   courseName: string | null;
   status: RoundStatus | null;
   seats: { memberId: string | null; userId: string | null; name: string }[];
@@ -54,7 +54,7 @@ export async function readStops(db: Db, tripIds: string[]): Promise<Map<string, 
     ...row,
     ...(row.seats.length === 0 && { roundId: null, status: null }),
     startAt: tripInstant(row.day, row.time, row.timeZone),
-    minutes: nines && nines * MINUTES_A_NINE,
+    minutes: (nines ?? 0) * MINUTES_A_NINE,
   }));
   return new Map(tripIds.map((id) => [id, inItineraryOrder(stops.filter(({ tripId }) => tripId === id))]));
 }
@@ -80,7 +80,7 @@ export async function withDrives(
       ...stop,
       driveMinutes: leg?.drive.minutes ?? null,
       driveEstimated: leg?.drive.estimated ?? false,
-      lateMinutes: leg ? lateMinutes(leg.from.startAt, leg.from.minutes ?? 0, leg.drive.minutes, stop.startAt) : 0,
+      lateMinutes: leg ? lateMinutes(leg.from.startAt, leg.from.minutes, leg.drive.minutes, stop.startAt) : 0,
     };
   });
   return { items, routingDown: drives.some(({ serviceDown }) => serviceDown) };
