@@ -1,13 +1,14 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { hash, randomBytes } from 'node:crypto';
 import type { Db } from '../database/database';
+import { gathered } from '../database/gathered';
 import { HttpError } from '../http/errors';
 import { sessions } from './tables';
 
 /** A session ends after this long unused. Use renews it, at most once a day. */
 export const SESSION_DAYS = 90;
-const daysAhead = (days: number) => sql.raw(`now() + interval '${days} days'`);
+const daysAhead = (days: number): SQL => sql.raw(`now() + interval '${days} days'`);
 
 const digest = (token: string): string => hash('sha256', token);
 
@@ -22,21 +23,28 @@ export async function revokeSession(db: Db, token: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, digest(token)));
 }
 
-function prepareLookUp(db: Db) {
-  return db
-    .select({ userId: sessions.userId, renew: sql<boolean>`${sessions.expiresAt} < ${daysAhead(SESSION_DAYS - 1)}` })
+type LookUp = (tokenHash: string) => Promise<{ userId: string; renew: boolean } | undefined>;
+
+function prepareLookUp(db: Db): LookUp {
+  const { tokenHash, userId, expiresAt } = sessions;
+  const statement = db
+    .select({ tokenHash, userId, renew: sql<boolean>`${expiresAt} < ${daysAhead(SESSION_DAYS - 1)}` })
     .from(sessions)
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
-    .prepare('session_user');
+    .where(and(sql`${tokenHash} = any(${sql.placeholder('hashes')}::text[])`, gt(expiresAt, sql`now()`)))
+    .prepare('session_users');
+  return gathered(async (hashes) => {
+    const found = new Map((await statement.execute({ hashes })).map((session) => [session.tokenHash, session]));
+    return hashes.map((wanted) => found.get(wanted));
+  });
 }
 
-const lookUps = new WeakMap<Db, ReturnType<typeof prepareLookUp>>();
+const lookUps = new WeakMap<Db, LookUp>();
 
 /** Whose session a token is. Nothing is cached, so a revoked session ends at once on every server. */
 export async function sessionUser(db: Db, token: string): Promise<string | null> {
   if (!lookUps.has(db)) lookUps.set(db, prepareLookUp(db));
   const tokenHash = digest(token);
-  const [session] = await lookUps.get(db)!.execute({ tokenHash });
+  const session = await lookUps.get(db)!(tokenHash);
   if (session?.renew) {
     await db
       .update(sessions)

@@ -1,8 +1,13 @@
+import { takeBatch } from '@golf/core/sync/cells';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { clusterUrl } from '../testing/database';
 import { befriend } from '../testing/golfer';
 import { cell, score, startRound } from '../testing/rounds';
 import { useServer } from '../testing/useServer';
+import { prepareSave } from './scoreStatements';
+import { rounds } from './tables';
 
 const server = useServer();
 const minutesFromNow = (minutes) => new Date(Date.now() + minutes * 60_000).toISOString();
@@ -79,6 +84,46 @@ test('batches that race each other all land', async () => {
   const replies = await Promise.all(Array.from({ length: 18 }, (_, at) => write(ana, cell(seats[0], at + 1, 4))));
   expect(replies.map(({ status }) => status)).toEqual(Array(18).fill(200));
   expect(await scores()).toHaveLength(18);
+});
+
+test('batches that arrive together each get their own answer', async () => {
+  const groups = [await twoBall(), await twoBall(), await twoBall()];
+  await groups[1].ana.post(`${groups[1].path}/lock`, { incomplete: true });
+  await groups[2].ben.delete('/auth/session');
+  const replies = await Promise.all(
+    groups.flatMap(({ ana, ben, seats, write }, at) => [
+      write(ana, cell(seats[0], 1, 3 + at)),
+      write(ben, cell(seats[1], 1, 6 + at)),
+    ]),
+  );
+  expect(replies.map(({ status, body }) => body.scores?.[0].strokes ?? status)).toEqual([3, 6, 409, 409, 5, 401]);
+});
+
+function saveOf({ ana, round, seats }, strokes) {
+  const batch = takeBatch([], [cell(seats[0], 1, strokes)], ana.id, Date.now());
+  return { ...batch, roundId: round.id, userId: ana.id, version: round.version };
+}
+
+test('a batch that the database refuses fails no other in its commit', async () => {
+  const [sound, faulty] = [await twoBall(), await twoBall()];
+  const save = prepareSave(server.db);
+  const results = await Promise.allSettled([save(saveOf(sound, 4)), save(saveOf(faulty, 99))]);
+  expect(results).toMatchObject([{ value: true }, { status: 'rejected' }]);
+  expect([await sound.scores(), await faulty.scores()]).toMatchObject([[{ strokes: 4 }], []]);
+});
+
+test.runIf(clusterUrl)('a round that is held keeps only its own batch waiting', async () => {
+  const [held, free] = [await twoBall(), await twoBall()];
+  const save = prepareSave(server.db);
+  let waiting;
+  await server.db.transaction(async (tx) => {
+    await tx.select().from(rounds).where(eq(rounds.id, held.round.id)).for('no key update');
+    waiting = save(saveOf(held, 5));
+    expect(await save(saveOf(free, 4))).toBe(true);
+    expect(await held.scores()).toEqual([]);
+  });
+  expect(await waiting).toBe(true);
+  expect(await held.scores()).toMatchObject([{ strokes: 5 }]);
 });
 
 test.each([

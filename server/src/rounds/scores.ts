@@ -2,64 +2,29 @@ import { mayWriteFor } from '@golf/core/rounds/roles';
 import type { Outcome, ScoreReceipt, ScoreWrite } from '@golf/core/schemas/score';
 import { holeNumbers } from '@golf/core/scoring/holes';
 import { cellKey, mergeScores, takeBatch } from '@golf/core/sync/cells';
-import { eq, sql } from 'drizzle-orm';
-import { roundAudienceColumn } from '../access/audience';
-import { asColumn, requireRound } from '../access/checks';
+import { requireRound } from '../access/checks';
 import { badInput, forbidden, notFound } from '../http/errors';
 import type { Services } from '../services';
 import { restoreSeats } from '../trips/restoreSeats';
 import { requireOpen } from './editing';
-import { scoresColumn } from './load';
-import { rounds } from './tables';
+import { prepareRead, prepareSave } from './scoreStatements';
 
-export type ScoreKeeper = (userId: string, roundId: string, batch: ScoreWrite[]) => Promise<ScoreReceipt>;
+type ScoreKeeper = (userId: string, roundId: string, batch: ScoreWrite[]) => Promise<ScoreReceipt>;
 
 export function withoutRepeats<Write extends { id: string }>(batch: Write[], taken: Record<string, Outcome>): Write[] {
   return batch.filter((write, at) => !taken[write.id] && batch.findIndex(({ id }) => id === write.id) === at);
 }
 
 /**
- * The path of every score, in two prepared statements: read the round, merge in core, then save unless the round has
- * changed meanwhile, in which case it starts again. No row is held while this process works.
+ * The path of every score: read the round, merge in core, then save unless the round has changed meanwhile, in which
+ * case it starts again. No row is held while this process works.
  */
 export function createScoreKeeper(services: Services): ScoreKeeper {
   const { db, hub } = services;
-  const given = sql.placeholder;
-  const read = db
-    .select({
-      version: rounds.version,
-      status: rounds.status,
-      hostId: rounds.hostId,
-      formerHostIds: rounds.formerHostIds,
-      tripId: rounds.tripId,
-      tees: rounds.tees,
-      teeSetId: rounds.teeSetId,
-      holes: rounds.holes,
-      startHole: rounds.startHole,
-      audience: roundAudienceColumn,
-      seats: asColumn(sql<Record<string, string | null>>`(select coalesce(json_object_agg(p.id, p.user_id), '{}')
-        from round_players p where p.round_id = ${rounds.id})`),
-      scores: scoresColumn(sql`s.hole = any(${given('holes')}::int[])`),
-      taken: asColumn(sql<Record<string, Outcome>>`(select coalesce(json_object_agg(w.id, w.outcome), '{}')
-        from round_writes w where w.round_id = ${rounds.id} and w.id = any(${given('writeIds')}::uuid[]))`),
-    })
-    .from(rounds)
-    .where(eq(rounds.id, given('roundId')))
-    .prepare('read_for_scores');
-  const save = db
-    .select({ saved: sql<boolean>`saved` })
-    .from(
-      sql`save_scores(${given('roundId')}, ${given('version')}, ${given('userId')},
-      ${given('writes')}::text::jsonb, ${given('cells')}::text::jsonb) saved`,
-    )
-    .prepare('save_scores');
+  const [read, save] = [prepareRead(db), prepareSave(db)];
 
   return async function keep(userId, roundId, batch): Promise<ScoreReceipt> {
-    const [round] = await read.execute({
-      roundId,
-      holes: batch.map(({ hole }) => hole),
-      writeIds: batch.map(({ id }) => id),
-    });
+    const round = await read(roundId, batch);
     if (!round) throw notFound('round');
     if (!round.audience.includes(userId)) await requireRound(db, userId, roundId, 'participant');
 
@@ -81,14 +46,8 @@ export function createScoreKeeper(services: Services): ScoreKeeper {
 
     const { writes, changed } = takeBatch(round.scores, fresh, userId, Date.now());
     if (writes.length > 0) {
-      const [result] = await save.execute({
-        roundId,
-        userId,
-        version: round.version,
-        writes: JSON.stringify(writes),
-        cells: JSON.stringify(changed),
-      });
-      if (!result?.saved) return keep(userId, roundId, batch);
+      const saved = await save({ roundId, userId, version: round.version, writes, changed });
+      if (!saved) return keep(userId, roundId, batch);
       const { audience, tripId } = round;
       if (changed.length > 0) hub.publish(audience, { type: 'score.updated', roundId, tripId, scores: changed });
       if (round.status === 'draft') hub.publish(audience, { type: 'round.updated', roundId, tripId });
