@@ -1,69 +1,8 @@
 import { dayAfter, tripClock } from '@golf/core/trips/localTime';
-import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { addItem, DAYS, startTrip, teeSheetOn } from '../server/src/testing/trips';
-import {
-  addCourse,
-  befriend,
-  cardOverPar,
-  expect,
-  expectAccessible,
-  PARS,
-  playRound,
-  score,
-  screenshot,
-  test,
-} from './support';
-
-const HOTEL = { type: 'lodging', title: 'Check in', placeName: 'Harbour Hotel', lat: 56.46, lng: -2.97 };
-const INN = { type: 'meal', title: 'Welcome dinner', placeName: 'The Ship Inn', lat: 56.19, lng: -2.82 };
-const GUESTS = ['Cara Nkemelu-Featherstonehaugh', 'Dev Rao', 'Eli Stone', 'Fay Wu', 'Gus Berg', 'Hal Ito'];
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
-
-async function look(page: Page, name: string) {
-  await screenshot(page, `trip-${name}`);
-  await expectAccessible(page);
-}
-
-test('the itinerary shows driving minutes between two places, and can be reordered', async ({ golfer }) => {
-  const ana = await golfer('Ana');
-  const { page } = ana;
-  const trip = await startTrip(ana);
-  await addItem(trip, { ...HOTEL, time: '16:00', notes: 'Booking 4471, under Ana' });
-  const { driveMinutes } = await addItem(trip, { ...INN, time: '19:30' });
-  const titles = async () => (await ana.get(trip.path)).items.map(({ title }: { title: string }) => title);
-
-  await page.goto(`/trip/${trip.id}`);
-  expect(driveMinutes).toBeGreaterThan(15);
-  await expect(page.getByText(`${driveMinutes} min drive (estimate)`)).toBeVisible();
-
-  await button(page, /Welcome dinner/).click();
-  await page.getByLabel('Start time').fill('16:10');
-  await expect(page.getByText(`from Harbour Hotel. You would be ${driveMinutes - 10} min late.`)).toBeVisible();
-  await look(page, 'item');
-  await button(page, 'Save item').click();
-  await expect(page.getByText(`(estimate). You would be ${driveMinutes - 10} min late.`)).toBeVisible();
-
-  await button(page, /^Route for/).click();
-  await expect(page.getByText('2. Welcome dinner')).toBeVisible();
-  await look(page, 'route');
-  await button(page, 'Back').click();
-
-  await button(page, /^Reorder/).click();
-  await button(page, 'Move Welcome dinner up').click();
-  await expect.poll(titles).toEqual(['Welcome dinner', 'Check in']);
-  await expect(button(page, 'Put back in time order')).toBeVisible();
-  await look(page, 'reorder');
-
-  const handle = (await page.getByTestId('drag Welcome dinner').boundingBox())!;
-  await page.mouse.move(handle.x + 20, handle.y + 20);
-  await page.mouse.down();
-  await page.mouse.move(handle.x + 20, handle.y + 111, { steps: 40 });
-  await page.mouse.up();
-  await expect.poll(titles).toEqual(['Check in', 'Welcome dinner']);
-});
+import { addCourse, befriend, cardOverPar, expect, PARS, playRound, score, screenshot, test } from './support';
+import { button, GUESTS, HOTEL, look, openTab } from './support/trip';
 
 test('an organiser plans a trip from nothing', async ({ golfer }) => {
   test.slow();
@@ -164,6 +103,7 @@ test('an organiser plans a trip from nothing', async ({ golfer }) => {
 
   await button(page, 'Trip options').click();
   await button(page, /^Delete trip/).click();
+  await look(page, 'delete');
   await button(page, 'Delete trip').click();
   await expect(page.getByText('No trips coming up')).toBeVisible();
   await expect(ben.page.getByText('Not found')).toBeVisible();
@@ -202,6 +142,7 @@ test('a member in another time zone sees where to be, follows the scores and lea
   await expect(page.getByText(/Times are London time/)).toBeVisible();
   await expect(button(page, /^Add to/)).toHaveCount(0);
   await look(page, 'member');
+  await expect(page.getByText('Check in')).toBeInViewport();
   await page.mouse.wheel(0, 600);
   await screenshot(page, 'trip-member-days');
 
@@ -217,6 +158,9 @@ test('a member in another time zone sees where to be, follows the scores and lea
   await openTab(page, 'Cup');
   await expect(page.getByRole('region', { name: 'Cup score' })).toContainText('2½ of 4 points wins the cup');
   await look(page, 'cup');
+  await openTab(page, 'Cards');
+  await expect(button(page, /^Harbour Links.*Fay Wu/)).toBeVisible();
+  await look(page, 'cards');
   await openTab(page, 'Settlement');
   await expect(page.getByRole('list', { name: 'Payments' })).toContainText('pays Fay Wu');
   await look(page, 'settlement');
@@ -238,41 +182,6 @@ test('a member in another time zone sees where to be, follows the scores and lea
   await look(page, 'outsider');
 });
 
-test('an opened trip reads offline, and a post made there arrives later', async ({ golfer }) => {
-  const [ana, ben] = [await golfer('Ana'), await golfer('Ben', { serviceWorkers: 'allow' })];
-  const { page } = ben;
-  const trip = await startTrip(ana, [ben]);
-  await addItem(trip, HOTEL);
-  await ana.post(`${trip.path}/posts`, { id: crypto.randomUUID(), text: 'Bring waterproofs' });
-  await ana.page.goto(`/trip/${trip.id}?tab=feed`);
-
-  await page.goto(`/trip/${trip.id}`);
-  await expect(page.getByText('Harbour Hotel')).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Bring waterproofs');
-  await ben.context.setOffline(true);
-  await page.reload();
-
-  await expect(page.getByText('Harbour Hotel')).toBeVisible();
-  await openTab(page, 'Feed');
-  await expect(page.getByText('Bring waterproofs')).toBeVisible();
-  await page.getByLabel('Post to the trip').fill('No signal on the ferry');
-  await openTab(page, 'Group');
-  await openTab(page, 'Feed');
-  await button(page, 'Post').click();
-  await expect(page.getByText('Waiting for signal')).toBeVisible();
-  await look(page, 'offline');
-
-  await ben.context.setOffline(false);
-  await expect(ana.page.getByText('No signal on the ferry')).toBeVisible();
-  await expect(button(page, 'Delete post by Ben')).toBeVisible();
-  await expect(page.getByText('No signal on the ferry')).toHaveCount(1);
-
-  await button(ana.page, 'Delete post by Ben').click();
-  await button(ana.page, 'Delete post').click();
-  await expect(page.getByText('No signal on the ferry')).toHaveCount(0);
-});
-
 test('an organiser moves the dates, takes a suggestion, links a round and corrects the board', async ({ golfer }) => {
   test.slow();
   const [ana, ben] = [await golfer('Ana'), await golfer('Ben')];
@@ -290,12 +199,14 @@ test('an organiser moves the dates, takes a suggestion, links a round and correc
 
   await page.goto(`/trip/${trip.id}`);
   await button(page, 'Trip options').click();
-  await screenshot(page, 'trip-menu');
+  await look(page, 'menu');
   await button(page, /^Edit trip/).click();
   await page.getByLabel('First day').fill('2099-05-08');
   await expect(page.getByRole('checkbox', { name: 'Move the itinerary 7 days later' })).toBeChecked();
   await button(page, 'Change time zone').click();
   await page.getByLabel('Search time zones').fill('lisbon');
+  await expect(button(page, /^Lisbon/)).toBeVisible();
+  await look(page, 'time-zone');
   await button(page, /^Lisbon/).click();
   await page.getByRole('radio', { name: 'Friends' }).click();
   await look(page, 'edit');
@@ -347,7 +258,8 @@ test('an organiser moves the dates, takes a suggestion, links a round and correc
   await button(page, 'Export results as CSV').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Cara');
   await button(page, 'Share the standings').click();
-  await screenshot(page, 'trip-share');
+  await expect(button(page, 'Download image')).toBeEnabled();
+  await look(page, 'share');
   await button(page, 'Close').click();
 
   await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').last().click();
@@ -357,57 +269,11 @@ test('an organiser moves the dates, takes a suggestion, links a round and correc
 
   await button(page, 'Share a join link').click();
   await expect(page.getByText(`/join/${trip.joinToken}`)).toBeVisible();
+  await look(page, 'join-link');
   await button(page, 'Turn the link off').click();
   await button(page, 'Turn off').click();
   await expect(page.getByText('The join link no longer works')).toBeVisible();
   expect((await ana.get(trip.path)).joinToken).toBeNull();
-});
-
-test('a round on a course added there and then is redrawn for those who join later', async ({ golfer }) => {
-  const ana = await golfer('Ana');
-  const { page } = ana;
-  const trip = await startTrip(ana);
-
-  await page.goto(`/trip/${trip.id}`);
-  await button(page, /^Set tee times/).click();
-  await button(page, 'Course: Choose a course').click();
-  await button(page, 'Add a course').click();
-  await page.getByLabel('Course name').fill('Gorse Hollow');
-  await page.getByLabel('Tee name').fill('Yellow');
-  for (const [at, par] of PARS.entries()) {
-    await page.getByRole('radio', { name: `Hole ${at + 1} par ${par}`, exact: true }).click();
-  }
-  await button(page, 'Save course').click();
-  await button(page, 'Save and draw groups').click();
-  await button(page, 'Done').click();
-
-  const members = GUESTS.map((guestName) => ({ id: crypto.randomUUID(), guestName }));
-  await ana.post(`${trip.path}/roster`, { members });
-  await button(page, /^Redraw the groups.*6 players/).click();
-  await button(page, 'Mix the groups').click();
-  await button(page, 'Save groups').click();
-  await button(page, 'Done').click();
-  await expect(button(page, /Gorse Hollow.*2 groups/)).toBeVisible();
-  await expect(page.getByText('Get the trip ready')).toHaveCount(0);
-
-  for (const [title, town, time] of [
-    ['Lunch', 'Dundee', '14:00'],
-    ['Dinner', 'Kirkcaldy', '19:30'],
-  ]) {
-    await button(page, /^Add to/)
-      .first()
-      .click();
-    await page.getByLabel('Title').fill(title);
-    await page.getByLabel('Start time').fill(time);
-    await button(page, 'Place: Choose a place').click();
-    await page.getByRole('textbox', { name: 'Search places' }).fill(town);
-    await button(page, new RegExp(`^${town}.*Scotland`))
-      .first()
-      .click();
-    await button(page, 'Add item').click();
-    await expect(button(page, new RegExp(`${title}.*${town}`))).toBeVisible();
-  }
-  await expect(page.getByText(/min drive \(estimate\)/).last()).toBeVisible();
 });
 
 test('an organiser undoes a wrong claim, removes a guest and hands the trip over', async ({ golfer }) => {
@@ -418,6 +284,7 @@ test('an organiser undoes a wrong claim, removes a guest and hands the trip over
 
   await page.goto(`/trip/${trip.id}?tab=group`);
   await button(page, /^Ben/).click();
+  await look(page, 'member-options');
   await button(page, 'Give the place back to Cara').click();
   await button(page, 'Give back').click();
   await expect(page.getByRole('heading', { name: '3 players' })).toBeVisible();

@@ -3,6 +3,7 @@ import { pencilFigures } from '../server/src/testing/pencil';
 import { DAYS, startTrip, teeSheetOn } from '../server/src/testing/trips';
 import { addCourse, expect, expectAccessible, PARS, screenshot, test } from './support';
 import { scorecard } from './support/scorecard';
+import { button } from './support/trip';
 
 const INDEXES = {
   Ana: 4,
@@ -33,7 +34,6 @@ function cardFor(index: number, day: number) {
 }
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const signed = (figure: number, zero: string) => (figure === 0 ? zero : figure > 0 ? `+${figure}` : `−${-figure}`);
 const halves = (points: number) => `${points}`.replace(/^0\.5|\.5/, '½');
 

@@ -2,7 +2,7 @@ import type { Trip } from '@golf/core/schemas/trip';
 import type { PairingMethod, TeeSheet } from '@golf/core/schemas/tripItinerary';
 import { withGroups, type Groups } from '@golf/core/trips/groups';
 import { useState } from 'react';
-import { proposeGroups, saveTeeSheet } from '@/services/api/trips';
+import { proposeGroups, saveTeeSheet } from '@/services/api/tripChanges';
 import { newId } from '@/utils/newId';
 import { groupsOf, playersOf, sittingOut } from '@/utils/tripPlan';
 

@@ -9,6 +9,7 @@ import { onEvent, onSent } from '@/services/sync/events';
 
 /** Sixteen groups can be scoring at once, so their scores are fetched together. */
 const GATHER_MS = 750;
+const FIRST_READ_MS = 100;
 
 /** Keeps the part of a trip that is on screen in step with its groups' scores. */
 export function useLiveScores(tripId: string, part: 'results' | 'rounds' | 'feed'): void {
@@ -27,7 +28,8 @@ export function useLiveScores(tripId: string, part: 'results' | 'rounds' | 'feed
       const stop = onEvent(['score.updated', 'wolf.updated'], (event) => {
         if (event.tripId === tripId) timer ??= setTimeout(refresh, GATHER_MS);
       });
-      refresh();
+      // Scores were not followed while it was out of view. The read waits, so as not to hold up the first frame.
+      timer = setTimeout(refresh, FIRST_READ_MS);
       return () => {
         stop();
         clearTimeout(timer);

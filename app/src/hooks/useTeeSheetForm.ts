@@ -3,7 +3,7 @@ import { teeSheetInput, type TeeSheet, type TeeSheetInput } from '@golf/core/sch
 import { groupSizes, sheetInput } from '@golf/core/trips/groups';
 import { dayAfter } from '@golf/core/trips/localTime';
 import { useState } from 'react';
-import { proposeGroups, saveTeeSheet } from '@/services/api/trips';
+import { proposeGroups, saveTeeSheet } from '@/services/api/tripChanges';
 import { engine } from '@/services/sync/connection';
 import { newId } from '@/utils/newId';
 import { groupsOf, openingDay, playersOf } from '@/utils/tripPlan';

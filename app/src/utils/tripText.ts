@@ -10,7 +10,7 @@ type TripDates = Pick<TripSummary, 'startDate' | 'endDate' | 'timeZone'>;
 
 /** "Today" and "Tomorrow" are the trip's, wherever the phone is. */
 export function tripDayName(day: string, timeZone: string, nowMs: number): string {
-  return ['Today', 'Tomorrow'][daysBetween(tripClock(nowMs, timeZone).day, day)] ?? formatDay(day);
+  return ['Yesterday', 'Today', 'Tomorrow'][daysBetween(tripClock(nowMs, timeZone).day, day) + 1] ?? formatDay(day);
 }
 
 /** "In 12 days", "Day 2 of 4", or null once the trip is over. */

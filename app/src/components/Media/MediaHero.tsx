@@ -13,15 +13,19 @@ import Picture from './Picture';
 interface MediaHeroProps {
   album: Album;
   canAdd?: boolean;
+  /** Keeps to a strip even with a photo, where what follows matters more. */
+  slim?: boolean;
 }
 
+export const SLIM_RATIO = 3;
+
 /** The album's cover: a round's first photo or a trip's newest, and a drawing until there is one. */
-export default function MediaHero({ album, canAdd }: MediaHeroProps): ReactElement {
+export default function MediaHero({ album, canAdd, slim }: MediaHeroProps): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const cover = useAlbum(album).shots.find(({ kind, uri, upload }) => kind === 'photo' && uri && !upload?.problem);
   return (
-    <View style={[styles.hero, !cover && styles.bare]}>
+    <View style={[styles.hero, (slim || !cover) && styles.slim]}>
       <Fairway sky={colors.primaryContainer} />
       {cover && (
         <Pressable
@@ -45,7 +49,7 @@ export default function MediaHero({ album, canAdd }: MediaHeroProps): ReactEleme
 
 const styles = StyleSheet.create({
   hero: { width: '100%', aspectRatio: 16 / 10, overflow: 'hidden', borderRadius: radius.card },
-  bare: { aspectRatio: 3 },
+  slim: { aspectRatio: SLIM_RATIO },
   camera: {
     position: 'absolute',
     right: spacing.md,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { describeShot, type Shot } from '@/services/photos/shots';
 import type { Album } from '@/stores/uploads';
@@ -17,13 +17,15 @@ interface MediaTileProps {
   /** How many more there are than tiles. */
   more?: number;
   onOpen?: () => void;
-  style?: StyleProp<ViewStyle>;
+  /** It is as wide as the screen, which a thumbnail is too small for. */
+  wide?: boolean;
 }
 
 /** A thumbnail that opens the viewer. */
-export default function MediaTile({ shot, album, more, onOpen, style }: MediaTileProps): ReactElement {
+export default function MediaTile({ shot, album, more, onOpen, wide }: MediaTileProps): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
+  const [failedUri, setFailedUri] = useState<string>();
   const { upload, thumbnailUri, durationSec } = shot;
   const state = upload && (upload.problem ? 'failed' : 'pending');
   const scrim = { backgroundColor: colors.photoScrim };
@@ -41,12 +43,15 @@ export default function MediaTile({ shot, album, more, onOpen, style }: MediaTil
       style={({ pressed }) => [
         styles.tile,
         { backgroundColor: colors.surfaceVariant },
-        style,
+        wide ? styles.wide : styles.square,
         pressed && shared.pressed,
       ]}
     >
-      <Icon source={shot.kind === 'video' ? 'video-outline' : 'image-outline'} size={28} color={colors.outline} />
-      {thumbnailUri && <Picture uri={thumbnailUri} />}
+      {(!thumbnailUri || failedUri === thumbnailUri) && (
+        <Icon source={shot.kind === 'video' ? 'video-outline' : 'image-outline'} size={28} color={colors.outline} />
+      )}
+      {thumbnailUri && <Picture uri={thumbnailUri} onError={() => setFailedUri(thumbnailUri)} />}
+      {wide && shot.kind === 'photo' && shot.uri && <Picture uri={shot.uri} />}
       {shot.kind === 'video' && (
         <View style={[styles.length, scrim]}>
           <Icon source="play" size={14} color={colors.onPhoto} />
@@ -67,13 +72,13 @@ export default function MediaTile({ shot, album, more, onOpen, style }: MediaTil
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
-    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.chip,
   },
+  square: { flex: 1, aspectRatio: 1 },
+  wide: { width: '100%', aspectRatio: 4 / 3 },
   centre: { alignItems: 'center', justifyContent: 'center' },
   length: {
     position: 'absolute',

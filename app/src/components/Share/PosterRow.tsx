@@ -12,11 +12,11 @@ export interface Standing {
   rank?: number | null;
   toPar: number | null;
   detail?: string;
+  /** The figure that stands before the score against par. */
+  total?: string;
 }
 
 interface PosterRowProps extends Standing {
-  /** The figure that stands before the score against par. */
-  total?: string;
   children?: ReactNode;
 }
 

@@ -1,7 +1,9 @@
+import { tripBoard } from '@golf/core/trips/boards';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 import { shareFile } from '@/services/storage/shareFile';
 import { renderScreen } from '@/testing/render';
+import { fifeWeek, fifeWeekResults } from '@/testing/trip';
 import { headlineOf } from './posterWords';
 import StandingsShareDialog from './StandingsShareDialog';
 
@@ -10,19 +12,35 @@ jest.mock('@/services/storage/shareFile', () => ({ shareFile: jest.fn() }));
 
 const leader = (name: string, toPar = -2) => ({ name, rank: 1, toPar });
 
-it('captures the poster once it is laid out, with no signal, and shares that file', async () => {
-  const trip = { tripId: 'trip', title: 'Fife', subtitle: 'June', metricLabel: 'Net', onDismiss() {} };
-  renderScreen(() => <StandingsShareDialog {...trip} rows={[leader('Ana')]} final />);
-  const share = () => screen.getByRole('button', { name: 'Share image' });
-  expect(share()).toBeDisabled();
+function share(trip = {}, row = {}) {
+  const rows = [{ ...tripBoard(fifeWeekResults, 'gross')[0], ...row }];
+  const board = { period: 'Overall', metricLabel: 'Gross', settled: true, onDismiss() {} };
+  renderScreen(() => <StandingsShareDialog {...board} trip={{ ...fifeWeek, ...trip }} rows={rows} />);
+  return screen.getByTestId('poster', { includeHiddenElements: true });
+}
 
-  const poster = screen.getByTestId('poster', { includeHiddenElements: true });
+it('captures the poster once it is laid out, with no signal, and shares that file', async () => {
+  const poster = share();
+  const button = () => screen.getByRole('button', { name: 'Share image' });
+  expect(button()).toBeDisabled();
+
   fireEvent(poster, 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
-  await waitFor(() => expect(share()).toBeEnabled());
+  await waitFor(() => expect(button()).toBeEnabled());
   expect(captureRef).toHaveBeenCalledWith(expect.anything(), expect.objectContaining({ result: 'tmpfile' }));
-  fireEvent.press(share());
-  const file = { name: 'Fife standings.jpg', mimeType: 'image/jpeg', uri: '/tmp/ReactNative/poster.jpg' };
+  fireEvent.press(button());
+  const file = { name: 'Fife Week standings.jpg', mimeType: 'image/jpeg', uri: '/tmp/ReactNative/poster.jpg' };
   await waitFor(() => expect(shareFile).toHaveBeenCalledWith(file));
+});
+
+it.each([
+  ['2099-05-01', /Ana leads/],
+  ['2020-05-01', /Ana wins/],
+])('with every round locked, names a winner only once the last day, %s, has come', (endDate, headline) => {
+  expect(share({ endDate })).toHaveTextContent(headline);
+});
+
+it('marks a pick-up as the leaderboard does', () => {
+  expect(share({}, { total: 7, pickedUp: true, holesPlayed: 1 })).toHaveTextContent(/1 hole7\*/);
 });
 
 it.each([

@@ -2,11 +2,12 @@ import { counted, formatToPar, listed } from '@golf/core/scoring/format';
 import { playerResult } from '@golf/core/scoring/playerResult';
 import { rankBy } from '@golf/core/scoring/ranking';
 import type { Round, RoundPlayer } from '@golf/core/schemas/round';
+import { formatTotal } from '@/utils/boardText';
 import type { Standing } from './PosterRow';
 
 const MOST_NAMES = 3;
 
-export type RecapStanding = Standing & { player: RoundPlayer; total?: string };
+type RecapStanding = Standing & { player: RoundPlayer };
 
 /** Against par. Only a full card has a place, and nobody has one alone. */
 export function recapStandings(round: Round): RecapStanding[] {
@@ -18,14 +19,14 @@ export function recapStandings(round: Round): RecapStanding[] {
       name: player.name,
       rank: results.length > 1 ? rank : undefined,
       toPar,
-      total: gross === null ? undefined : `${gross}${pickedUp ? '*' : ''}`,
+      total: gross === null ? undefined : formatTotal({ total: gross, pickedUp }),
       detail: complete ? (net === null ? undefined : `net ${net}`) : counted(holesPlayed, 'hole'),
     };
   });
 }
 
 /** "Ana wins on +4", or "Ana and Ben lead on −2" while there is more to play. */
-export function headlineOf(standings: Standing[], final: boolean): string | null {
+export function headlineOf(standings: Pick<Standing, 'name' | 'rank' | 'toPar'>[], final: boolean): string | null {
   const leaders = standings.filter(({ rank }) => rank === 1);
   const toPar = leaders[0]?.toPar ?? null;
   if (toPar === null) return null;

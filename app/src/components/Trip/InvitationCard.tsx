@@ -47,19 +47,19 @@ export default function InvitationCard({ trip, onDeclined }: InvitationCardProps
         </View>
         <TripCover trip={trip} />
       </View>
-      <View style={shared.row}>
+      <View style={shared.wrap}>
         <PillButton
           label="Decline"
           accessibilityLabel={`Decline ${trip.name}`}
           tone="tonal"
-          style={shared.grow}
+          style={styles.answer}
           onPress={() => setDeclining(true)}
         />
         <PillButton
           label="Accept"
           accessibilityLabel={`Accept ${trip.name}`}
           busy={accept.isPending}
-          style={shared.grow}
+          style={styles.answer}
           onPress={() => accept.mutate()}
         />
       </View>
@@ -78,5 +78,6 @@ export default function InvitationCard({ trip, onDeclined }: InvitationCardProps
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, borderWidth: 1.5 },
+  answer: { flexGrow: 1, minWidth: '45%' },
   trip: { flexDirection: 'row', gap: spacing.md },
 });

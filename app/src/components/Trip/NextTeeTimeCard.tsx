@@ -18,6 +18,9 @@ interface NextTeeTimeCardProps {
   step: NextStep;
 }
 
+/** The time is large already. */
+const HEADLINE_SCALE = 1.3;
+
 /** Where to be, when and with whom. */
 export default function NextTeeTimeCard({ teeTime, timeZone, step }: NextTeeTimeCardProps): ReactElement {
   const { colors, dark } = useAppTheme();
@@ -31,13 +34,12 @@ export default function NextTeeTimeCard({ teeTime, timeZone, step }: NextTeeTime
     <View role="region" aria-label="Your next tee time" style={[styles.card, { backgroundColor: colors.cardHeader }]}>
       <View style={styles.top}>
         <View style={shared.grow}>
-          <Text style={[styles.eyebrow, { color }]}>
+          <Text maxFontSizeMultiplier={HEADLINE_SCALE} style={[styles.eyebrow, { color }]}>
             {status === 'draft' ? 'Your next tee time' : 'Your group is out'}
           </Text>
-          <Text style={[styles.when, { color }]}>
+          <Text maxFontSizeMultiplier={HEADLINE_SCALE} style={[styles.when, { color }]}>
             <Text style={[styles.time, shared.figures]}>{time}</Text> {tripDayName(day, timeZone, now)}
           </Text>
-          <Text style={[styles.course, { color }]}>{courseName}</Text>
         </View>
         {course && (
           <IconAction
@@ -48,6 +50,7 @@ export default function NextTeeTimeCard({ teeTime, timeZone, step }: NextTeeTime
           />
         )}
       </View>
+      <Text style={[styles.course, { color }]}>{courseName}</Text>
       <Fact icon="account-group" color={color}>
         {partnerNames.length > 0 ? `With ${listed(partnerNames)}` : 'On your own'}
       </Fact>
@@ -64,10 +67,10 @@ export default function NextTeeTimeCard({ teeTime, timeZone, step }: NextTeeTime
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card },
-  top: { flexDirection: 'row', marginRight: -spacing.sm, marginBottom: spacing.xs },
+  top: { flexDirection: 'row', marginRight: -spacing.sm, marginBottom: -spacing.sm },
   eyebrow: { fontSize: 12, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase', opacity: 0.85 },
   when: { fontSize: 18, fontWeight: '600' },
   time: { fontSize: 36, fontWeight: '700' },
-  course: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  course: { marginBottom: spacing.xs, fontSize: 17, lineHeight: 22, fontWeight: '600' },
   start: { marginTop: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import type { Segment } from '@/components/common/SegmentedHeader';
 import { spacing, TAP_TARGET, useAppTheme } from '@/theme';
 
@@ -9,12 +9,18 @@ interface SectionTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** The parts of one of a trip's tabs: underlined words, quieter than the tabs above them. */
+/** The parts of one of a trip's tabs: underlined words, quieter than the tabs above them. They scroll where they do not fit. */
 export default function SectionTabs<Value extends string>(props: SectionTabsProps<Value>): ReactElement {
   const { sections, value, onChange } = props;
   const { colors } = useAppTheme();
   return (
-    <View role="tablist" style={[styles.tabs, { borderColor: colors.outlineVariant }]}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.bar, { borderColor: colors.outlineVariant }]}
+      contentContainerStyle={styles.tabs}
+    >
       {sections.map((section) => {
         const chosen = section.value === value;
         return (
@@ -26,7 +32,6 @@ export default function SectionTabs<Value extends string>(props: SectionTabsProp
             style={({ pressed }) => [styles.tab, pressed && { backgroundColor: colors.pressed }]}
           >
             <Text
-              numberOfLines={1}
               maxFontSizeMultiplier={1.3}
               style={[styles.label, { color: chosen ? colors.primary : colors.onSurfaceVariant }]}
             >
@@ -36,19 +41,14 @@ export default function SectionTabs<Value extends string>(props: SectionTabsProp
           </Pressable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: {
-    flexDirection: 'row',
-    marginTop: -spacing.xs,
-    marginBottom: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    borderBottomWidth: 1,
-  },
-  tab: { flexGrow: 1, flexShrink: 1, minHeight: TAP_TARGET, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  bar: { flexGrow: 0, flexShrink: 0, marginTop: -spacing.xs, marginBottom: spacing.xs, borderBottomWidth: 1 },
+  tabs: { flexGrow: 1, paddingHorizontal: spacing.md },
+  tab: { flexGrow: 1, minWidth: TAP_TARGET, minHeight: TAP_TARGET, justifyContent: 'center', paddingHorizontal: 6 },
   label: { fontSize: 15, fontWeight: '600', textAlign: 'center' },
-  underline: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: -1, height: 3, borderRadius: 2 },
+  underline: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: 0, height: 3, borderRadius: 2 },
 });

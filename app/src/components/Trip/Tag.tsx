@@ -15,7 +15,11 @@ export default function Tag({ children, tone = 'green' }: TagProps): ReactElemen
     grey: { backgroundColor: colors.surfaceVariant, color: colors.onSurfaceVariant },
     amber: { backgroundColor: colors.tertiaryContainer, color: colors.onTertiaryContainer },
   }[tone];
-  return <Text style={[styles.tag, look]}>{children}</Text>;
+  return (
+    <Text maxFontSizeMultiplier={1.4} style={[styles.tag, look]}>
+      {children}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -39,10 +39,10 @@ export default function TripCard({ trip }: TripCardProps): ReactElement {
     >
       <View style={styles.top}>
         <View style={shared.grow}>
-          <Text variant="titleMedium" numberOfLines={2} style={shared.bold}>
+          <Text variant="titleMedium" numberOfLines={3} style={shared.bold}>
             {trip.name}
           </Text>
-          <Muted numberOfLines={1}>{trip.locationName}</Muted>
+          <Muted numberOfLines={2}>{trip.locationName}</Muted>
           <Muted>{dates}</Muted>
           <View style={[shared.wrap, styles.tags]}>
             {progress && <Tag>{progress}</Tag>}

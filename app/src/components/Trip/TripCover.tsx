@@ -2,6 +2,7 @@ import type { TripSummary } from '@golf/core/schemas/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import CoverPhoto from '@/components/Media/CoverPhoto';
+import { useCramped } from '@/hooks/useCramped';
 import { radius, useAppTheme } from '@/theme';
 
 interface TripCoverProps {
@@ -11,8 +12,10 @@ interface TripCoverProps {
 const month = new Intl.DateTimeFormat(undefined, { month: 'short', timeZone: 'UTC' });
 
 /** A calendar leaf of the first day, which the trip's photo covers once it has one and it has loaded. */
-export default function TripCover({ trip }: TripCoverProps): ReactElement {
+export default function TripCover({ trip }: TripCoverProps): ReactElement | null {
   const { colors } = useAppTheme();
+  // Large text needs the card's whole width.
+  if (useCramped()) return null;
   const start = new Date(trip.startDate);
   return (
     <View aria-hidden style={[styles.leaf, { backgroundColor: colors.primaryContainer }]}>

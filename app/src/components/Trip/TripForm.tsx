@@ -13,7 +13,7 @@ import TextField from '@/components/common/TextField';
 import VisibilitySelector from '@/components/common/VisibilitySelector';
 import PlaceSelector from '@/components/Place/PlaceSelector';
 import { useForm } from '@/hooks/useForm';
-import { changeTrip, createTrip } from '@/services/api/trips';
+import { changeTrip, createTrip } from '@/services/api/tripChanges';
 import { pointOf } from '@/services/directions';
 import { useMe } from '@/stores/session';
 import { shared } from '@/styles/shared';

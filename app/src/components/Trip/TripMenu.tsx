@@ -4,7 +4,9 @@ import { useState, type ReactElement } from 'react';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import ListRow from '@/components/common/ListRow';
 import Sheet from '@/components/common/Sheet';
-import { deleteTrip, exportTripFile, leaveTrip } from '@/services/api/trips';
+import { deleteTrip } from '@/services/api/tripChanges';
+import { exportTripFile } from '@/services/api/tripFiles';
+import { leaveTrip } from '@/services/api/trips';
 import { showError } from '@/services/toast';
 import { isOrganiser } from '@/utils/tripPlan';
 

@@ -7,7 +7,6 @@ import ScreenLayout from '@/components/common/ScreenLayout';
 import ScrollBody from '@/components/common/ScrollBody';
 import SegmentedHeader, { type Segment } from '@/components/common/SegmentedHeader';
 import PlannerTab from '@/components/Place/PlannerTab';
-import { useFirstPaintDone } from '@/hooks/useFirstPaintDone';
 import { useLivePosts } from '@/hooks/useLiveTrip';
 import { useOfferNextStep } from '@/hooks/useNextStep';
 import { useNextTeeTime } from '@/hooks/useNextTeeTime';
@@ -45,7 +44,6 @@ export default function TripTabs({ trip, refetch, tab: wanted, onTab }: TripTabs
   const navigation = useNavigation();
   const me = useMe();
   const [dialog, setDialog] = useState<'menu' | 'link' | 'early' | null>(null);
-  const painted = useFirstPaintDone();
   const tab = TABS.find(({ value }) => value === wanted)?.value ?? 'itinerary';
   const teeTime = useNextTeeTime(trip);
   const close = (): void => setDialog(null);
@@ -104,7 +102,7 @@ export default function TripTabs({ trip, refetch, tab: wanted, onTab }: TripTabs
           />
         </ScrollBody>
       )}
-      {painted && <OfflineCopy tripId={trip.id} />}
+      <OfflineCopy tripId={trip.id} />
       {dialog === 'menu' && <TripMenu trip={trip} onDismiss={close} />}
       {dialog === 'link' && <JoinLinkDialog trip={trip} onDismiss={close} />}
       {dialog === 'early' && teeTime && (

@@ -10,7 +10,7 @@ import TripGate from '@/components/Trip/TripGate';
 import { useAction } from '@/hooks/useAction';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ScreenProps } from '@/navigation/types';
-import { linkRound } from '@/services/api/trips';
+import { linkRound } from '@/services/api/tripChanges';
 import { useMe } from '@/stores/session';
 import { formatDay } from '@/utils/dates';
 

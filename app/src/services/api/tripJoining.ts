@@ -1,4 +1,4 @@
-import type { JoinOffer, JoinRequest, MemberInput, Trip } from '@golf/core/schemas/trip';
+import type { JoinOffer, JoinRequest, Trip } from '@golf/core/schemas/trip';
 import { api } from './client';
 import { showTrip } from './trips';
 
@@ -12,6 +12,11 @@ export function joinByLink(token: string, request: JoinRequest): Promise<Trip> {
   return showTrip(api.post(linkPath(token), request));
 }
 
-export function addRoster(tripId: string, members: MemberInput[]): Promise<Trip> {
-  return showTrip(api.post(`/trips/${tripId}/roster`, { members }));
+/** Any earlier link stops working. */
+export function openJoinLink(tripId: string): Promise<Trip> {
+  return showTrip(api.post(`/trips/${tripId}/join-link`));
+}
+
+export function closeJoinLink(tripId: string): Promise<Trip> {
+  return showTrip(api.delete(`/trips/${tripId}/join-link`));
 }

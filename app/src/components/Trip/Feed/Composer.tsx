@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import IconAction from '@/components/common/IconAction';
 import TextField from '@/components/common/TextField';
 import AddMediaButton from '@/components/Media/AddMediaButton';
+import { useCramped } from '@/hooks/useCramped';
 import { enqueue } from '@/services/sync/connection';
 import { usePostDrafts } from '@/stores/postDrafts';
 import { shared } from '@/styles/shared';
@@ -15,12 +16,14 @@ interface ComposerProps {
   tripId: string;
 }
 
+const ONE_LINE = 25;
 const COUNTED_FROM = MAX_POST_LENGTH - 100;
 
 export default function Composer({ tripId }: ComposerProps): ReactElement {
   const { colors } = useAppTheme();
+  const cramped = useCramped();
   const draft = usePostDrafts((drafts) => drafts[tripId] ?? '');
-  const { data: text, error } = postInput.shape.text.safeParse(draft);
+  const { data: text, error } = draft.trim() ? postInput.shape.text.safeParse(draft) : {};
   const type = (typed: string): void => usePostDrafts.setState({ [tripId]: typed });
 
   function post(): void {
@@ -34,11 +37,11 @@ export default function Composer({ tripId }: ComposerProps): ReactElement {
       <TextField
         label="Post to the trip"
         hideLabel
-        placeholder="Say something…"
+        placeholder={cramped ? 'Post…' : 'Say something…'}
         multiline
-        numberOfLines={draft.length > 25 || draft.includes('\n') ? 4 : 1}
+        numberOfLines={draft.length > ONE_LINE || draft.includes('\n') ? 4 : 1}
         value={draft}
-        error={draft.trim() ? error?.issues[0]?.message : undefined}
+        error={error?.issues[0]?.message}
         hint={draft.length > COUNTED_FROM ? `${draft.trim().length} of ${MAX_POST_LENGTH} characters` : undefined}
         style={shared.grow}
         onChangeText={type}

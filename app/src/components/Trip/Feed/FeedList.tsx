@@ -1,21 +1,19 @@
 import type { Trip } from '@golf/core/schemas/trip';
-import type { FeedEntry, TripPost } from '@golf/core/schemas/tripFeed';
+import type { TripPost } from '@golf/core/schemas/tripFeed';
 import { useState, type ReactElement } from 'react';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import PagedList from '@/components/common/PagedList';
-import MediaStrip from '@/components/Media/MediaStrip';
 import PendingStrip from '@/components/Media/PendingStrip';
 import { useLiveScores } from '@/hooks/useLiveTrip';
+import { useNow } from '@/hooks/useNow';
 import { useQueued } from '@/hooks/useRound';
 import { useTripFeed } from '@/hooks/useTrip';
-import { deletePost } from '@/services/api/trips';
+import { deletePost } from '@/services/api/tripChanges';
 import { useMe } from '@/stores/session';
 import { isOrganiser } from '@/utils/tripPlan';
 import { tripMoment } from '@/utils/tripText';
-import BirdieCard from './BirdieCard';
 import Composer from './Composer';
-import LockedRoundCard from './LockedRoundCard';
-import PostCard from './PostCard';
+import FeedCard from './FeedCard';
 import UnsentPostCard from './UnsentPostCard';
 
 interface FeedListProps {
@@ -25,50 +23,32 @@ interface FeedListProps {
 /** The trip's posts, photos and automatic cards, newest first. */
 export default function FeedList({ trip }: FeedListProps): ReactElement {
   const me = useMe();
+  const now = useNow();
   const feed = useTripFeed(trip.id);
   const [deleting, setDeleting] = useState<TripPost | null>(null);
-  const album = { tripId: trip.id };
   const unsent = useQueued('post.create')
     .filter(({ write }) => write.tripId === trip.id && !feed.data?.some(({ id }) => id === write.post.id))
     .reverse();
   useLiveScores(trip.id, 'feed');
 
-  function card(entry: FeedEntry): ReactElement {
-    const when = tripMoment(entry.createdAt, trip.timeZone, Date.now());
-    switch (entry.kind) {
-      case 'birdie':
-        return <BirdieCard birdie={entry} when={when} />;
-      case 'round':
-        return <LockedRoundCard round={entry} when={when} />;
-      case 'media':
-        return (
-          <PostCard author={entry.authorName} when={[when, entry.courseName].filter(Boolean).join(' · ')}>
-            <MediaStrip items={entry.media} album={album} />
-          </PostCard>
-        );
-      case 'post': {
-        const mayDelete = entry.authorId === me.id || isOrganiser(trip);
-        return (
-          <PostCard
-            author={entry.authorName}
-            when={when}
-            text={entry.text}
-            onDelete={mayDelete ? () => setDeleting(entry) : undefined}
-          />
-        );
-      }
-    }
-  }
-
   return (
     <>
       <PagedList
         query={feed}
-        renderItem={card}
+        renderItem={(entry) => (
+          <FeedCard
+            entry={entry}
+            tripId={trip.id}
+            when={tripMoment(entry.createdAt, trip.timeZone, now)}
+            onDelete={
+              entry.kind === 'post' && (entry.authorId === me.id || isOrganiser(trip)) ? setDeleting : undefined
+            }
+          />
+        )}
         header={
           <>
             <Composer tripId={trip.id} />
-            <PendingStrip album={album} />
+            <PendingStrip album={{ tripId: trip.id }} />
             {unsent.map((entry) => (
               <UnsentPostCard key={entry.id} entry={entry} author={me.displayName} />
             ))}

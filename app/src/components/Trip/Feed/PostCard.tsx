@@ -24,7 +24,7 @@ export default function PostCard({ author, when, text, onDelete, children }: Pos
         <View style={styles.byline}>
           <Avatar name={author} />
           <View style={shared.grow}>
-            <Text variant="titleSmall" numberOfLines={1} style={shared.bold}>
+            <Text variant="titleSmall" numberOfLines={2} style={shared.bold}>
               {author}
             </Text>
             <Muted>{when}</Muted>

@@ -8,9 +8,10 @@ import Muted from '@/components/common/Muted';
 import Notice from '@/components/common/Notice';
 import PillButton from '@/components/common/PillButton';
 import TextField from '@/components/common/TextField';
+import { useCramped } from '@/hooks/useCramped';
 import { useForm } from '@/hooks/useForm';
 import { goBack } from '@/navigation/navigationRef';
-import { deleteCup, saveCup } from '@/services/api/trips';
+import { deleteCup, saveCup } from '@/services/api/tripChanges';
 import { shared } from '@/styles/shared';
 import { spacing } from '@/theme';
 import { playersOf } from '@/utils/tripPlan';
@@ -25,6 +26,7 @@ const TEAMS = [0, 1] as const;
 
 export default function CupForm({ trip }: CupFormProps): ReactElement {
   const players = playersOf(trip);
+  const cramped = useCramped();
   const [ending, setEnding] = useState(false);
   const form = useForm({
     schema: cupInput,
@@ -66,14 +68,14 @@ export default function CupForm({ trip }: CupFormProps): ReactElement {
         tone="tonal"
         onPress={() => pick(balanceTeams(players))}
       />
-      <View style={styles.teams}>
+      <View style={cramped ? shared.stack : styles.teams}>
         {TEAMS.map((side) => {
           const { name = '', memberIds = [] } = teams[side] ?? {};
           const members = players.filter(({ id }) => memberIds.includes(id));
           const rename = (text: string): void =>
             form.set({ teams: teams.map((team, at) => (at === side ? { ...team, name: text } : team)) });
           return (
-            <View key={side} role="group" aria-label={name} style={[shared.grow, styles.team]}>
+            <View key={side} role="group" aria-label={name} style={[!cramped && shared.grow, styles.team]}>
               <TextField
                 label={side === 0 ? 'First team' : 'Second team'}
                 value={name}

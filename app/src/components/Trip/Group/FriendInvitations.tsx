@@ -11,7 +11,7 @@ import QueryView from '@/components/common/QueryView';
 import TextField from '@/components/common/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useFriends } from '@/hooks/useFriends';
-import { addMember } from '@/services/api/trips';
+import { addMember } from '@/services/api/tripChanges';
 import { newId } from '@/utils/newId';
 import Tag from '../Tag';
 

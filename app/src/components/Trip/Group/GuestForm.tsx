@@ -6,7 +6,7 @@ import Notice from '@/components/common/Notice';
 import PillButton from '@/components/common/PillButton';
 import TextField from '@/components/common/TextField';
 import { useForm } from '@/hooks/useForm';
-import { addMember } from '@/services/api/trips';
+import { addMember } from '@/services/api/tripChanges';
 import { showToast } from '@/services/toast';
 import { newId } from '@/utils/newId';
 import IndexField, { typedIndex } from './IndexField';

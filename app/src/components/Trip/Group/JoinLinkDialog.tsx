@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import PillButton from '@/components/common/PillButton';
 import ShareLinkDialog from '@/components/common/ShareLinkDialog';
-import { closeJoinLink, openJoinLink } from '@/services/api/trips';
+import { closeJoinLink, openJoinLink } from '@/services/api/tripJoining';
 import { showError, showToast } from '@/services/toast';
 
 interface JoinLinkDialogProps {

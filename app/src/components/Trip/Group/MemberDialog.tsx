@@ -12,7 +12,7 @@ import ListRow from '@/components/common/ListRow';
 import TextField from '@/components/common/TextField';
 import FormDialog from '@/components/common/FormDialog';
 import { useForm } from '@/hooks/useForm';
-import { changeMember, changeTrip, removeMember, undoClaim } from '@/services/api/trips';
+import { changeMember, changeTrip, removeMember, undoClaim } from '@/services/api/tripChanges';
 import { shared } from '@/styles/shared';
 import IndexField, { typedIndex } from './IndexField';
 
@@ -74,7 +74,7 @@ export default function MemberDialog({ trip, member, onDismiss }: MemberDialogPr
           </View>
         </Field>
       )}
-      {!invited && (
+      {adjustment !== 0 && (
         <TextField label="Reason for the adjustment" placeholder="Late on the tee" {...form.text('adjustmentReason')} />
       )}
       {id !== trip.myMemberId && (

@@ -3,6 +3,7 @@ import type { TripMember } from '@golf/core/schemas/trip';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from 'react-native-paper';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { spacing, useAppTheme } from '@/theme';
 import Avatar from '../Avatar';
@@ -15,6 +16,7 @@ interface MemberRowProps {
 
 export default function MemberRow({ member, isMe, onPress }: MemberRowProps): ReactElement {
   const { colors } = useAppTheme();
+  const cramped = useCramped();
   const { name, role, userId, handicapIndex, foursome, team } = member;
   const detail = [
     isMe && 'You',
@@ -26,15 +28,20 @@ export default function MemberRow({ member, isMe, onPress }: MemberRowProps): Re
     .join(' · ');
   const content = (
     <>
-      <Avatar name={name} team={team} />
+      {!cramped && <Avatar name={name} team={team} />}
       <View style={shared.grow}>
         <Text style={[styles.name, { color: colors.onSurface }]}>{name}</Text>
         {detail ? <Text style={[styles.detail, { color: colors.onSurfaceVariant }]}>{detail}</Text> : null}
       </View>
       {handicapIndex === null ? (
-        <Text style={[styles.detail, { color: colors.onSurfaceVariant }]}>No index</Text>
+        <Text maxFontSizeMultiplier={1.3} style={[styles.detail, { color: colors.onSurfaceVariant }]}>
+          No index
+        </Text>
       ) : (
-        <Text style={[styles.name, shared.bold, shared.figures, { color: colors.onSurface }]}>
+        <Text
+          maxFontSizeMultiplier={1.5}
+          style={[styles.name, shared.bold, shared.figures, { color: colors.onSurface }]}
+        >
           {formatHandicap(handicapIndex)}
         </Text>
       )}

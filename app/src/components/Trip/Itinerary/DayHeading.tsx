@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import IconAction from '@/components/common/IconAction';
 import Muted from '@/components/common/Muted';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { spacing, useAppTheme } from '@/theme';
 import { formatDay } from '@/utils/dates';
@@ -22,10 +23,12 @@ interface DayHeadingProps {
 export default function DayHeading({ trip, plan, isToday }: DayHeadingProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
+  const cramped = useCramped();
   const { day, outside, items } = plan;
   const name = formatDay(day);
   const stops = stopsOf(items);
   const placed = stops.filter(([{ lat }]) => lat !== null);
+  const [hasRoute, hasOrder] = [placed.length > 1, isOrganiser(trip) && stops.length > 1];
   const place = outside
     ? `${day < trip.startDate ? 'Before' : 'After'} the trip’s dates`
     : `Day ${daysBetween(trip.startDate, day) + 1}`;
@@ -41,7 +44,7 @@ export default function DayHeading({ trip, plan, isToday }: DayHeadingProps): Re
 
   return (
     <View style={styles.heading}>
-      <View style={shared.grow}>
+      <View style={cramped && hasOrder ? styles.ownLine : shared.grow}>
         <View style={shared.wrap}>
           <Text role="heading" aria-level={2} variant="titleMedium" style={styles.name}>
             {name}
@@ -50,14 +53,21 @@ export default function DayHeading({ trip, plan, isToday }: DayHeadingProps): Re
         </View>
         <Muted>{items.length === 0 ? `${place} · nothing planned yet` : place}</Muted>
       </View>
-      {placed.length > 1 && action('map-outline', 'Route for', 'DayRoute')}
-      {isOrganiser(trip) && stops.length > 1 && action('swap-vertical', 'Reorder', 'DayOrder')}
+      {hasRoute && action('map-outline', 'Route for', 'DayRoute')}
+      {hasOrder && action('swap-vertical', 'Reorder', 'DayOrder')}
       {isOrganiser(trip) && action('plus-circle', 'Add to', 'ItineraryItem')}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.sm, marginRight: -spacing.sm },
+  ownLine: { width: '100%' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginTop: spacing.sm,
+    marginRight: -spacing.sm,
+  },
   name: { fontSize: 19, lineHeight: 26, fontWeight: '700' },
 });

@@ -7,7 +7,7 @@ import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import Muted from '@/components/common/Muted';
 import PillButton from '@/components/common/PillButton';
 import { useBottomClearance } from '@/components/common/ScreenLayout';
-import { orderDay } from '@/services/api/trips';
+import { orderDay } from '@/services/api/tripChanges';
 import { showError } from '@/services/toast';
 import { shared } from '@/styles/shared';
 import { spacing } from '@/theme';

@@ -1,7 +1,7 @@
 import type { Drive, Point } from '@golf/core/schemas/place';
 import type { Trip } from '@golf/core/schemas/trip';
 import type { ItineraryItem } from '@golf/core/schemas/tripItinerary';
-import { lateMinutes, MINUTES_A_NINE } from '@golf/core/trips/itinerary';
+import { lateMinutes } from '@golf/core/trips/itinerary';
 import { tripInstant } from '@golf/core/trips/localTime';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -24,11 +24,6 @@ function previousPlace({ items }: Trip, { id, day, time }: DrivePreviewProps['to
   return earlier.findLast(({ lat }) => lat !== null);
 }
 
-function playingMinutes({ teeSheets }: Trip, { teeSheetId }: ItineraryItem): number {
-  const sheet = teeSheets.find(({ id }) => id === teeSheetId);
-  return sheet ? MINUTES_A_NINE * (sheet.holes === 'all' ? 2 : 1) : 0;
-}
-
 /** The drive from the item before, while an item is being edited. */
 export default function DrivePreview({ trip, to }: DrivePreviewProps): ReactElement | null {
   const from = previousPlace(trip, to);
@@ -44,7 +39,7 @@ export default function DrivePreview({ trip, to }: DrivePreviewProps): ReactElem
   }
 
   const arrival = tripInstant(to.day, to.time, trip.timeZone);
-  const late = lateMinutes(from.startAt, playingMinutes(trip, from), data.minutes, arrival);
+  const late = lateMinutes(from.startAt, from.minutes, data.minutes, arrival);
   return (
     <Notice icon="car" tone={late > 0 ? 'warning' : 'info'}>
       {driveText(data.minutes, data.estimated)} from {from.placeName || from.title}.

@@ -16,7 +16,7 @@ import PlaceSelector from '@/components/Place/PlaceSelector';
 import { useForm } from '@/hooks/useForm';
 import { goBack } from '@/navigation/navigationRef';
 import type { ItemStart } from '@/navigation/routes/trip';
-import { deleteItem, saveItem } from '@/services/api/trips';
+import { deleteItem, saveItem } from '@/services/api/tripChanges';
 import { pointOf } from '@/services/directions';
 import { showToast } from '@/services/toast';
 import { shared } from '@/styles/shared';

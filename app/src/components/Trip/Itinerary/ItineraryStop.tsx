@@ -2,10 +2,8 @@ import type { Trip } from '@golf/core/schemas/trip';
 import { counted } from '@golf/core/scoring/format';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Muted from '@/components/common/Muted';
+import { View } from 'react-native';
 import { shared } from '@/styles/shared';
-import { spacing } from '@/theme';
 import { isOrganiser, roundName, type Stop } from '@/utils/tripPlan';
 import GroupLines from '../TeeSheet/GroupLines';
 import DriveLeg from './DriveLeg';
@@ -42,18 +40,10 @@ function ItineraryStop({ trip, stop }: ItineraryStopProps): ReactElement {
           <GroupLines trip={trip} groups={groups.length > GROUPS_SHOWN ? mine : groups} />
         </StopCard>
       ) : (
-        <StopCard item={item} onPress={isOrganiser(trip) ? edit : undefined}>
-          {item.notes ? (
-            <Muted selectable style={styles.notes}>
-              {item.notes}
-            </Muted>
-          ) : null}
-        </StopCard>
+        <StopCard item={item} notes={item.notes} onPress={isOrganiser(trip) ? edit : undefined} />
       )}
     </View>
   );
 }
 
 export default memo(ItineraryStop);
-
-const styles = StyleSheet.create({ notes: { paddingLeft: 48 + spacing.md } });

@@ -3,12 +3,13 @@ import { counted } from '@golf/core/scoring/format';
 import { itineraryDays, type ItineraryDay } from '@golf/core/trips/itinerary';
 import { tripClock } from '@golf/core/trips/localTime';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Muted from '@/components/common/Muted';
 import Notice from '@/components/common/Notice';
 import PagedList from '@/components/common/PagedList';
 import PillButton from '@/components/common/PillButton';
 import type { Loadable } from '@/components/common/QueryView';
-import MediaHero from '@/components/Media/MediaHero';
+import MediaHero, { SLIM_RATIO } from '@/components/Media/MediaHero';
 import { useFirstPaintDone } from '@/hooks/useFirstPaintDone';
 import { useNow } from '@/hooks/useNow';
 import { localTime } from '@/utils/dates';
@@ -25,6 +26,7 @@ interface ItineraryTabProps {
   lead: ReactNode;
 }
 
+/** The first frame holds the next tee time and these. The cover and the other rows follow it. */
 const FIRST_ROWS = 2;
 
 type Row = { id: string; plan: ItineraryDay } | { id: string; stop: Stop };
@@ -51,7 +53,11 @@ export default function ItineraryTab({ trip, refetch, lead }: ItineraryTabProps)
       header={
         <>
           {lead}
-          <MediaHero album={{ tripId: trip.id }} canAdd />
+          {painted ? (
+            <MediaHero album={{ tripId: trip.id }} canAdd slim={Boolean(lead)} />
+          ) : (
+            <View style={styles.heroSpace} />
+          )}
           {isOrganiser(trip) && clock.day <= trip.endDate && <SetupChecklist trip={trip} />}
           {clock.time !== localTime(new Date(now)) && (
             <Notice icon="clock-outline">
@@ -82,3 +88,5 @@ export default function ItineraryTab({ trip, refetch, lead }: ItineraryTabProps)
     />
   );
 }
+
+const styles = StyleSheet.create({ heroSpace: { width: '100%', aspectRatio: SLIM_RATIO } });

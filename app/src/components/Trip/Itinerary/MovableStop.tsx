@@ -17,6 +17,9 @@ interface MovableStopProps {
   onDown?: () => void;
 }
 
+/** Several cards must stay in view to drag one past the others. */
+const TEXT_SCALE = 1.3;
+
 export default function MovableStop({ item, onUp, onDown }: MovableStopProps): ReactElement {
   const { colors } = useAppTheme();
   const drag = useReorderableDrag();
@@ -28,10 +31,10 @@ export default function MovableStop({ item, onUp, onDown }: MovableStopProps): R
           <Icon source="drag" size={26} color={colors.outline} />
         </Pressable>
         <View style={shared.grow}>
-          <Text variant="titleMedium" numberOfLines={2} style={shared.bold}>
+          <Text variant="titleMedium" maxFontSizeMultiplier={TEXT_SCALE} style={shared.bold}>
             {item.title}
           </Text>
-          <Muted>
+          <Muted maxFontSizeMultiplier={TEXT_SCALE}>
             {item.time} · {ITEM_TYPES[item.type].label}
           </Muted>
         </View>

@@ -54,7 +54,9 @@ export default function JoinForm({ token, offer, onJoined }: JoinFormProps): Rea
       {guests.length > 0 && (
         <>
           <SectionTitle>Is one of these you?</SectionTitle>
-          <Muted>Choose your name to take that place, with its tee times and scores. This cannot be undone.</Muted>
+          <Muted>
+            Choose your name to take that place, with its tee times and scores. Only the organiser can undo it.
+          </Muted>
           <View role="radiogroup" aria-label="Your place on the trip" style={shared.wrap}>
             {guests.map(({ id, name }) => (
               <ChoiceChip

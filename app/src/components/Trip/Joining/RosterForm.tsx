@@ -7,7 +7,7 @@ import FormLayout from '@/components/common/FormLayout';
 import Notice from '@/components/common/Notice';
 import TextField from '@/components/common/TextField';
 import { useForm } from '@/hooks/useForm';
-import { addRoster } from '@/services/api/tripJoining';
+import { addRoster } from '@/services/api/tripChanges';
 import { showToast } from '@/services/toast';
 import { newId } from '@/utils/newId';
 import RosterPreview from './RosterPreview';

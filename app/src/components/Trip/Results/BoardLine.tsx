@@ -7,10 +7,13 @@ import { useSlide } from '@/hooks/useSlide';
 import { shared } from '@/styles/shared';
 import { teamColor } from '@/styles/teamColor';
 import { useAppTheme } from '@/theme';
+import { formatPlace, formatTotal } from '@/utils/boardText';
 import { BOARD_FONT_SCALE, columns } from './boardStyles';
 
 interface BoardLineProps extends BoardRow {
   position: number;
+  /** There is no column for the holes. */
+  narrow: boolean;
   isMe: boolean;
   onPress: (playerId: string) => void;
 }
@@ -29,20 +32,26 @@ function noteOn({ rank, holesPlayed, missedDays, adjustment }: BoardRow): string
 }
 
 /** One player on the leaderboard. It slides to its new place when the order changes. */
-function BoardLine({ position, isMe, onPress, ...row }: BoardLineProps): ReactElement {
+function BoardLine({ position, narrow, isMe, onPress, ...row }: BoardLineProps): ReactElement {
   const { colors } = useAppTheme();
   const translateY = useSlide(position * HEIGHT);
-  const { id, name, rank, tied, total, toPar, holesPlayed, pickedUp, team } = row;
-  const place = rank === null ? '–' : `${tied ? 'T' : ''}${rank}`;
-  const strokes = total === null ? '–' : `${total}${pickedUp ? '*' : ''}`;
+  const { id, name, rank, toPar, holesPlayed, team } = row;
+  const place = formatPlace(row);
+  const strokes = formatTotal(row);
   const note = noteOn(row);
+  const under = [narrow && holesPlayed > 0 && counted(holesPlayed, 'hole'), note].filter(Boolean).join(' · ');
   const spoken =
     toPar === null
       ? [name, 'no score']
       : [place, name, formatToPar(toPar), `${strokes} strokes`, counted(holesPlayed, 'hole')];
 
-  const cell = (text: string | number, style: StyleProp<TextStyle>, color = colors.onSurface): ReactElement => (
-    <Text numberOfLines={1} maxFontSizeMultiplier={BOARD_FONT_SCALE} style={[styles.cell, style, { color }]}>
+  const cell = (
+    text: string | number,
+    style: StyleProp<TextStyle>,
+    color = colors.onSurface,
+    lines = 1,
+  ): ReactElement => (
+    <Text numberOfLines={lines} maxFontSizeMultiplier={BOARD_FONT_SCALE} style={[styles.cell, style, { color }]}>
       {text}
     </Text>
   );
@@ -72,10 +81,10 @@ function BoardLine({ position, isMe, onPress, ...row }: BoardLineProps): ReactEl
           cell(place, columns.rank, colors.onSurfaceVariant)
         )}
         <View style={shared.grow}>
-          {cell(name, styles.name)}
-          {note ? cell(note, styles.note, colors.onSurfaceVariant) : null}
+          {cell(name, styles.name, undefined, under ? 1 : 2)}
+          {under ? cell(under, styles.note, colors.onSurfaceVariant) : null}
         </View>
-        {cell(holesPlayed || '–', columns.holes, colors.onSurfaceVariant)}
+        {!narrow && cell(holesPlayed || '–', columns.holes, colors.onSurfaceVariant)}
         {cell(strokes, columns.total)}
         {cell(
           toPar === null ? '–' : formatToPar(toPar),
@@ -102,7 +111,7 @@ const styles = StyleSheet.create({
   },
   crown: { height: 28, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
   cell: { fontSize: 14, fontVariant: ['tabular-nums'] },
-  name: { fontSize: 15, fontWeight: '600' },
+  name: { fontSize: 15, lineHeight: 19, fontWeight: '600' },
   note: { fontSize: 12 },
   toPar: { fontSize: 16, fontWeight: '700' },
 });

@@ -2,6 +2,7 @@ import type { BoardRow } from '@golf/core/schemas/tripResults';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Card from '@/components/common/Card';
+import { useCramped } from '@/hooks/useCramped';
 import { useFirstPaintDone } from '@/hooks/useFirstPaintDone';
 import { shared } from '@/styles/shared';
 import { useAppTheme } from '@/theme';
@@ -15,7 +16,9 @@ interface BoardTableProps {
   onPress: (playerId: string) => void;
 }
 
-const FIRST_ROWS = 10;
+const FIRST_ROWS = 8;
+/** With less, the holes go under the name, which would otherwise be cut short. */
+const ROOM_FOR_HOLES = 350;
 const HEADINGS = [
   ['Pos', columns.rank],
   ['Player', shared.grow],
@@ -26,11 +29,12 @@ const HEADINGS = [
 
 export default function BoardTable({ label, rows, myId, onPress }: BoardTableProps): ReactElement {
   const { colors } = useAppTheme();
+  const narrow = useCramped(ROOM_FOR_HOLES);
   const drawn = useFirstPaintDone() ? rows : rows.slice(0, FIRST_ROWS);
   return (
     <Card style={styles.table}>
       <View aria-hidden style={[columns.row, styles.headings, { backgroundColor: colors.cardHeader }]}>
-        {HEADINGS.map(([heading, column]) => (
+        {HEADINGS.filter(([heading]) => !narrow || heading !== 'Holes').map(([heading, column]) => (
           <Text key={heading} allowFontScaling={false} style={[styles.heading, column, { color: colors.onCardHeader }]}>
             {heading}
           </Text>
@@ -38,7 +42,14 @@ export default function BoardTable({ label, rows, myId, onPress }: BoardTablePro
       </View>
       <View role="list" aria-label={label}>
         {drawn.map((row, position) => (
-          <BoardLine key={row.id} {...row} position={position} isMe={row.id === myId} onPress={onPress} />
+          <BoardLine
+            key={row.id}
+            {...row}
+            position={position}
+            narrow={narrow}
+            isMe={row.id === myId}
+            onPress={onPress}
+          />
         ))}
       </View>
     </Card>

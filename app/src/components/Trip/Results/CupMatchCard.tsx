@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Card from '@/components/common/Card';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { teamColor } from '@/styles/teamColor';
 import { spacing, useAppTheme } from '@/theme';
@@ -19,6 +20,7 @@ const STATES = { to_play: 'To play', playing: 'Live', decided: 'Final', void: 'N
 export default function CupMatchCard({ match, teams }: CupMatchCardProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
+  const cramped = useCramped();
   const { names, state, summary, roundId } = match;
   const scored = state === 'playing' || state === 'decided';
   const leader = scored ? match.leader : null;
@@ -27,12 +29,15 @@ export default function CupMatchCard({ match, teams }: CupMatchCardProps): React
   const side = (team: 0 | 1): ReactElement => {
     const color = teamColor(colors, team);
     return (
-      <View style={[styles.side, leader === team && { backgroundColor: color }]}>
+      <View style={[styles.side, !cramped && shared.grow, leader === team && { backgroundColor: color }]}>
         {names[team].map((name, at) => (
           <Text
             key={at}
-            numberOfLines={2}
-            style={[styles.name, team === 1 && styles.right, { color: leader === team ? colors.onTeam : color }]}
+            style={[
+              styles.name,
+              cramped ? shared.centred : team === 1 && styles.right,
+              { color: leader === team ? colors.onTeam : color },
+            ]}
           >
             {name}
           </Text>
@@ -43,14 +48,14 @@ export default function CupMatchCard({ match, teams }: CupMatchCardProps): React
 
   return (
     <Card
-      style={styles.card}
+      style={[styles.card, !cramped && styles.across]}
       accessibilityLabel={[`${listed(names[0])} against ${listed(names[1])}`, standing, STATES[state]]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('Scorecard', { roundId })}
     >
       {side(0)}
-      <View style={styles.standing}>
+      <View style={[styles.standing, !cramped && styles.between]}>
         <Text style={[styles.summary, shared.centred, { color: colors.onSurface }]}>{scored ? summary : 'v'}</Text>
         <Text style={[styles.state, { color: colors.onSurfaceVariant }]}>{STATES[state]}</Text>
       </View>
@@ -60,11 +65,13 @@ export default function CupMatchCard({ match, teams }: CupMatchCardProps): React
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 56, flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden' },
-  side: { flex: 1, minWidth: 0, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  card: { minHeight: 56, gap: 0, padding: 0, overflow: 'hidden' },
+  across: { flexDirection: 'row' },
+  between: { minWidth: 76, maxWidth: '30%', paddingHorizontal: spacing.xs },
+  side: { justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   name: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   right: { textAlign: 'right' },
-  standing: { width: 88, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
+  standing: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
   summary: { fontSize: 15, fontWeight: '700' },
   state: { fontSize: 12 },
 });

@@ -14,6 +14,8 @@ interface CupScoreProps {
 }
 
 const TEAMS = [0, 1] as const;
+/** Each team has half the card. */
+const SIDE_SCALE = 1.4;
 
 function verdictOn({ outcome, winner, teams, totalPoints, pointsToWin }: Cup): string {
   if (totalPoints === 0) return 'No matches yet';
@@ -41,12 +43,14 @@ export default function CupScore({ cup }: CupScoreProps): ReactElement {
             const look = { color: teamColor(colors, side), textAlign: side === 0 ? 'left' : 'right' } as const;
             return (
               <View key={side} accessible style={shared.grow}>
-                <Text variant="titleMedium" numberOfLines={2} style={[shared.bold, look]}>
+                <Text variant="titleMedium" maxFontSizeMultiplier={SIDE_SCALE} style={[shared.bold, look]}>
                   {name}
                 </Text>
-                <Text style={[styles.points, look]}>{formatCupPoints(points)}</Text>
+                <Text maxFontSizeMultiplier={SIDE_SCALE} style={[styles.points, look]}>
+                  {formatCupPoints(points)}
+                </Text>
                 {cup.outcome === 'open' && cup.totalPoints > 0 && (
-                  <Muted style={{ textAlign: look.textAlign }}>
+                  <Muted maxFontSizeMultiplier={SIDE_SCALE} style={{ textAlign: look.textAlign }}>
                     {needed === null ? 'Can only tie' : `Need ${formatCupPoints(needed)} more`}
                   </Muted>
                 )}

@@ -11,7 +11,8 @@ import Notice from '@/components/common/Notice';
 import SegmentedHeader from '@/components/common/SegmentedHeader';
 import StandingsShareDialog from '@/components/Share/StandingsShareDialog';
 import { useAction } from '@/hooks/useAction';
-import { countDay, exportTripFile } from '@/services/api/trips';
+import { countDay } from '@/services/api/tripChanges';
+import { exportTripFile } from '@/services/api/tripFiles';
 import { shared } from '@/styles/shared';
 import { spacing } from '@/theme';
 import { formatDay } from '@/utils/dates';
@@ -105,12 +106,11 @@ export default function Leaderboard({ trip, results }: LeaderboardProps): ReactE
       {player && <PlayerDialog trip={trip} player={player} onDismiss={() => setPlayerId(null)} />}
       {sharing && (
         <StandingsShareDialog
-          tripId={trip.id}
-          title={trip.name}
-          subtitle={`${trip.locationName} · ${periodName}`}
+          trip={trip}
+          period={periodName}
           metricLabel={metric === 'net' ? 'Net' : 'Gross'}
-          rows={rows.map((row) => ({ ...row, detail: `${row.holesPlayed} holes` }))}
-          final={!chosen && results.settlement?.final}
+          rows={rows}
+          settled={!chosen && Boolean(results.settlement?.final)}
           onDismiss={() => setSharing(false)}
         />
       )}

@@ -17,8 +17,10 @@ const SECTIONS = [
 ] as const;
 
 export default function RoundsTab({ trip }: RoundsTabProps): ReactElement {
-  const [section, setSection] = useState<ResultsSection | 'cards'>('leaderboard');
+  const [chosen, setSection] = useState<ResultsSection | 'cards'>('leaderboard');
   const sections = SECTIONS.filter(({ value }) => value !== 'cup' || trip.cupTeamNames || isOrganiser(trip));
+  // The organiser may end the cup while a member is looking at it.
+  const section = sections.some(({ value }) => value === chosen) ? chosen : 'leaderboard';
   return (
     <>
       <SectionTabs sections={sections} value={section} onChange={setSection} />

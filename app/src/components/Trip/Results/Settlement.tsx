@@ -8,6 +8,7 @@ import Card from '@/components/common/Card';
 import EmptyState from '@/components/common/EmptyState';
 import Notice from '@/components/common/Notice';
 import SectionTitle from '@/components/common/SectionTitle';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { radius, spacing, useAppTheme } from '@/theme';
 
@@ -24,14 +25,19 @@ function myStanding({ balances }: TripSettlement, myId: string | null): string {
 /** Every side game of the trip, netted to one short list of payments. */
 export default function Settlement({ trip, results: { settlement } }: SettlementProps): ReactElement {
   const { colors } = useAppTheme();
+  const cramped = useCramped();
   if (!settlement?.payments.length) {
     const message = 'Points from every side game on the trip are added up here, into one short list of who pays whom.';
     return <EmptyState icon="handshake-outline" title="Nothing to settle" message={message} />;
   }
 
   const line = (key: string, text: string, figure: string, mine: boolean): ReactElement => (
-    <View key={key} role="listitem" style={[shared.row, styles.line, mine && { backgroundColor: colors.selectedCell }]}>
-      <Text variant="bodyLarge" style={shared.grow}>
+    <View
+      key={key}
+      role="listitem"
+      style={[!cramped && shared.row, styles.line, mine && { backgroundColor: colors.selectedCell }]}
+    >
+      <Text variant="bodyLarge" style={!cramped && shared.grow}>
         {text}
       </Text>
       <Text variant="titleMedium" style={[shared.bold, shared.figures]}>

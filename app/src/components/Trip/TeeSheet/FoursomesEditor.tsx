@@ -8,7 +8,6 @@ import { useState, type ReactElement } from 'react';
 import DetailLayout from '@/components/common/DetailLayout';
 import EmptyState from '@/components/common/EmptyState';
 import FormLayout from '@/components/common/FormLayout';
-import Notice from '@/components/common/Notice';
 import { useFoursomes } from '@/hooks/useFoursomes';
 import { goBack } from '@/navigation/navigationRef';
 import { messageOf } from '@/services/api/client';
@@ -19,6 +18,7 @@ import Fact from '../Fact';
 import GroupBoard from './GroupBoard';
 import ProposalButtons from './ProposalButtons';
 import SheetSummary from './SheetSummary';
+import SwapPrompt from './SwapPrompt';
 
 interface FoursomesEditorProps {
   trip: Trip;
@@ -79,11 +79,6 @@ export default function FoursomesEditor({ trip, sheetId, onSheet }: FoursomesEdi
   }
 
   const editRound = (): void => navigation.navigate('TeeTimes', { tripId: trip.id, sheetId: sheet.id });
-  const benchAction = selected &&
-    groups.flat().includes(selected.id) && {
-      label: 'Sit out',
-      onPress: () => regroup(sitOut(groups, selected.id)),
-    };
 
   return (
     <FormLayout
@@ -99,9 +94,10 @@ export default function FoursomesEditor({ trip, sheetId, onSheet }: FoursomesEdi
       submitTone={unsaved ? 'primary' : 'tonal'}
       footer={
         selected && (
-          <Notice icon="swap-horizontal" action={benchAction || undefined}>
-            Tap who swaps with {shortName(selected, trip.members)}
-          </Notice>
+          <SwapPrompt
+            name={shortName(selected, trip.members)}
+            onSitOut={groups.flat().includes(selected.id) ? () => regroup(sitOut(groups, selected.id)) : undefined}
+          />
         )
       }
     >

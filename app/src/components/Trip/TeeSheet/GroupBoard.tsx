@@ -33,8 +33,11 @@ export default function GroupBoard(props: GroupBoardProps): ReactElement {
   const { colors } = useAppTheme();
   const resting = sittingOut(trip, groups).map(({ id }) => id);
   const lastStarted = sheet.groups.findLastIndex(hasStarted);
-  const namesOf = (memberIds: string[]): string =>
-    listed(membersWithIds(trip, memberIds).map((member) => shortName(member, trip.members)));
+
+  function describePair({ memberIds, times }: RepeatedPair): string {
+    const names = membersWithIds(trip, memberIds).map((member) => shortName(member, trip.members));
+    return `${names.join(' & ')} ×${times}`;
+  }
 
   function tap(memberId: string): void {
     if (selectedId === null) onSelect(memberId);
@@ -75,6 +78,7 @@ export default function GroupBoard(props: GroupBoardProps): ReactElement {
       {groups.map((memberIds, at) => {
         const saved = sheet.groups[at];
         const leftOut = memberIds.length > 0 ? gamesLeftOut(sheet.games, memberIds.length) : [];
+        const repeated = repeats.filter((pair) => pair.memberIds.every((id) => memberIds.includes(id)));
         return (
           <GroupCard
             key={at}
@@ -86,13 +90,11 @@ export default function GroupBoard(props: GroupBoardProps): ReactElement {
             onTap={onChange && !(saved && hasStarted(saved)) ? tap : undefined}
             aside={actionFor(memberIds, at)}
           >
-            {repeats
-              .filter((pair) => pair.memberIds.every((id) => memberIds.includes(id)))
-              .map((pair) => (
-                <Fact key={pair.memberIds.join()} icon="repeat" color={colors.tertiary}>
-                  {namesOf(pair.memberIds)} play together {pair.times === 2 ? 'twice' : `${pair.times} times`}
-                </Fact>
-              ))}
+            {repeated.length > 0 && (
+              <Fact icon="repeat" color={colors.tertiary}>
+                Repeats: {repeated.map(describePair).join(', ')}
+              </Fact>
+            )}
             {leftOut.length > 0 && (
               <Fact icon="alert-outline" color={colors.tertiary}>
                 No {listed(leftOut.map(({ type }) => rulesOf(type).title))} with {counted(memberIds.length, 'player')}

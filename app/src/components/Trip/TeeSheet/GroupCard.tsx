@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Card from '@/components/common/Card';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { spacing, TAP_TARGET } from '@/theme';
 import { membersWithIds } from '@/utils/tripPlan';
@@ -23,11 +24,12 @@ interface GroupCardProps {
 
 export default function GroupCard(props: GroupCardProps): ReactElement {
   const { trip, name, time, memberIds, selectedId, onTap, aside, children } = props;
+  const cramped = useCramped();
   return (
     <View role="group" aria-label={name}>
       <Card style={styles.card}>
-        <View style={[shared.row, styles.heading]}>
-          <Text variant="titleMedium" style={shared.grow}>
+        <View style={[shared.wrap, styles.heading]}>
+          <Text variant="titleMedium" style={styles.title}>
             {time && <Text style={[styles.time, shared.figures]}>{time} </Text>} {name}
           </Text>
           {aside}
@@ -40,7 +42,7 @@ export default function GroupCard(props: GroupCardProps): ReactElement {
               note={member.team === null ? undefined : trip.cupTeamNames?.[member.team]}
               isMe={member.id === trip.myMemberId}
               selected={member.id === selectedId}
-              style={styles.tile}
+              style={cramped ? styles.wholeLine : styles.tile}
               onPress={onTap && (() => onTap(member.id))}
             />
           ))}
@@ -54,8 +56,16 @@ export default function GroupCard(props: GroupCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: spacing.md, paddingTop: spacing.xs },
   // As tall as a button, so that the tiles stay put when one appears.
-  heading: { minHeight: TAP_TARGET, marginBottom: -spacing.xs, paddingLeft: spacing.xs },
+  heading: {
+    minHeight: TAP_TARGET,
+    alignContent: 'center',
+    rowGap: 0,
+    marginBottom: -spacing.xs,
+    paddingLeft: spacing.xs,
+  },
   time: { fontSize: 18, fontWeight: '700' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 6 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  wholeLine: { width: '100%' },
   tile: { width: '49%' },
 });

@@ -55,4 +55,4 @@ export default function GroupTimes({
   );
 }
 
-const styles = StyleSheet.create({ time: { width: '48%' } });
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 150 } });

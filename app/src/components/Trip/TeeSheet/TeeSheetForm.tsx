@@ -19,7 +19,7 @@ import NumberStepper from '@/components/RoundSetup/NumberStepper';
 import { useCourse } from '@/hooks/useCourse';
 import { useTeeSheetForm } from '@/hooks/useTeeSheetForm';
 import { goBack } from '@/navigation/navigationRef';
-import { deleteTeeSheet } from '@/services/api/trips';
+import { deleteTeeSheet } from '@/services/api/tripChanges';
 import { shared } from '@/styles/shared';
 import { HOLE_CHOICES, playersOf, roundName } from '@/utils/tripPlan';
 import { zoneCity } from '@/utils/tripText';
