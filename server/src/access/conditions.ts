@@ -90,7 +90,9 @@ export function maySeat(userId: SQLWrapper, hostId: Id): SQL<boolean> {
 /** The course is in the catalogue, a companion added it, or the viewer has played it. */
 export function courseVisibleTo(viewerId: Id): SQL<boolean> {
   return sql`(${courses.source} <> ${GOLFER_SOURCE} or ${isCompanion(courses.ownerId, viewerId)}
-    or ${courses.id} in (select played.course_id from rounds played where played.id in ${roundIdsOf(viewerId)}))`;
+    or exists (select from rounds hosted where hosted.course_id = ${courses.id} and hosted.host_id = ${viewerId})
+    or exists (select from round_players p join rounds played on played.id = p.round_id
+      where played.course_id = ${courses.id} and p.user_id = ${viewerId}))`;
 }
 
 /** The tee is in the catalogue, a companion added it, or the viewer has played from it. */

@@ -27,6 +27,8 @@ async function expectWhole(settings: Record<string, string>) {
     name: 'Fife Week',
     items: [{ title: 'Lunch' }],
   });
+  expect(await ana.get('/me/stats')).toMatchObject({ rounds: 1, bestScore: 84, par3Average: 3.8 });
+  expect((await ana.patch(`/rounds/${round.id}`, { visibility: 'friends' })).visibility).toBe('friends');
   expect((await startRound(ana, ['Cara'])).players).toHaveLength(1);
 }
 

@@ -16,6 +16,15 @@ export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
 
+export const SQL_STATES = {
+  foreignKeyViolation: '23503',
+  uniqueViolation: '23505',
+  deadlock: '40P01',
+  // These two are raised by the migrations' triggers.
+  roundLocked: 'GL001',
+  deletedId: 'GL002',
+} as const;
+
 /** The SQLSTATE of a failed query, which Drizzle keeps on the error's cause. */
 export function sqlState(error: unknown): string | undefined {
   return (error as { cause?: { code?: string } }).cause?.code;

@@ -3,7 +3,7 @@ import { roundAudienceColumn } from '../access/audience';
 import { tripIdsOf } from '../access/conditions';
 import { users } from '../accounts/tables';
 import { courses, teeSets } from '../courses/tables';
-import { sqlState, type Db } from '../database/database';
+import { SQL_STATES, sqlState, type Db } from '../database/database';
 import { friendships } from '../friends/tables';
 import { removeFromRounds, roundsNaming } from '../rounds/leaving';
 import { roundPlayers, rounds } from '../rounds/tables';
@@ -13,7 +13,6 @@ import { teeSheets, trips } from '../trips/tables';
 
 /** Each event makes phones fetch its round. Open and recent ones are announced; older ones are fetched when opened. */
 const ANNOUNCED_ROUNDS = 20;
-const DEADLOCK = '40P01';
 const ATTEMPTS = 4;
 
 /** A deletion touches more rows than anything else does, so PostgreSQL may undo it to end a deadlock. */
@@ -22,7 +21,7 @@ async function untilNoDeadlock<Result>(db: Db, work: (tx: Db) => Promise<Result>
     try {
       return await db.transaction(work);
     } catch (error) {
-      if (sqlState(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
+      if (sqlState(error) !== SQL_STATES.deadlock || attempt === ATTEMPTS) throw error;
     }
   }
 }

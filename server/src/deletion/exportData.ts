@@ -11,7 +11,7 @@ import { blocks, friendships } from '../friends/tables';
 import { mediaStorage } from '../media/store';
 import { media } from '../media/tables';
 import { connections } from '../realtime/tables';
-import { holeScores, roundPlayers, rounds, roundWrites, sideGames, wolfChoices } from '../rounds/tables';
+import { givenUpSeats, holeScores, roundPlayers, rounds, roundWrites, sideGames, wolfChoices } from '../rounds/tables';
 import type { Services } from '../services';
 import { handicapRecords } from '../statistics/tables';
 import { itineraryItems, teeSheets, tripMembers, tripPosts, trips } from '../trips/tables';
@@ -19,7 +19,7 @@ import { itineraryItems, teeSheets, tripMembers, tripPosts, trips } from '../tri
 interface Part {
   table: PgTable;
   where: SQL | undefined;
-  /** Keys that grant access, and other people's settings. */
+  /** Keys that grant access, other people's settings, and what only the database uses. */
   leaveOut?: string[];
   add?: Record<string, SQL>;
 }
@@ -57,12 +57,13 @@ function partsOf(userId: string): Record<string, Part> {
     rounds: ofRounds(rounds, rounds.id),
     roundPlayers: {
       ...ofRounds(roundPlayers, roundPlayers.roundId),
-      leaveOut: ['claimToken'],
+      leaveOut: ['claimToken', 'tally'],
       add: {
         name: sql`coalesce(${nameOf(roundPlayers.userId)}, ${roundPlayers.guestName})`,
         visibility: sql`case when ${roundPlayers.userId} = ${userId} then ${roundPlayers.visibility} end`,
       },
     },
+    givenUpSeats: own(givenUpSeats, givenUpSeats.userId),
     holeScores: { ...ofRounds(holeScores, holeScores.roundId), leaveOut: ['strokesStamp', 'puttsStamp'] },
     sideGames: ofRounds(sideGames, sideGames.roundId),
     wolfChoices: ofRounds(wolfChoices, wolfChoices.roundId),

@@ -1,3 +1,4 @@
+import { setupOf } from '@golf/core/rounds/arrangement';
 import { sql } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
@@ -73,6 +74,9 @@ async function fullLife() {
   await score(zed, open, [[4], [5]]);
   await zed.post(`/rounds/${open.id}/host`, { userId: ben.id });
 
+  const left = await playRound(ben, [zed, ben], cards);
+  await zed.post(`/rounds/${left.id}/leave`);
+
   const sheet = { day: '2026-06-02', ...course, firstTime: '08:00' };
   const [groupId, sheetPath] = [randomUUID(), `/trips/${trip.id}/tee-sheets/${randomUUID()}`];
   for (const members of [trip.members, trip.members.slice(1), trip.members]) {
@@ -140,6 +144,20 @@ describe('deleting an account', () => {
     });
     expect((await ben.get(`/trips/${trip.id}`)).organiserId).toBe(ben.id);
     expect((await startRound(ben, [ben], course)).status).toBe('in_progress');
+  });
+
+  it('takes their name off the seats that they gave up, but not off one that has a new name', async () => {
+    const [zed, ben] = await Promise.all(['Zed', 'Ben'].map(server.signUp));
+    await befriend(zed, ben);
+    const [locked, renamed] = [await playRound(ben, [ben, zed], [[4], [5]]), await startRound(ben, [ben, zed])];
+    for (const { id } of [locked, renamed]) await zed.post(`/rounds/${id}/leave`);
+    const setup = setupOf(await ben.get(`/rounds/${renamed.id}`));
+    setup.players[1].guestName = 'Cara';
+    await ben.put(`/rounds/${renamed.id}/setup`, { id: randomUUID(), ...setup });
+
+    await zed.delete('/me');
+    const guestIn = async ({ id }) => (await ben.get(`/rounds/${id}`)).players[1].guestName;
+    expect([await guestIn(locked), await guestIn(renamed)]).toEqual(['Former player', 'Cara']);
   });
 
   it('ends sessions and sockets at once, tells friends, and lets the person start afresh', async () => {

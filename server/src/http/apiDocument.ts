@@ -18,7 +18,9 @@ export async function documentApi(app: FastifyInstance): Promise<void> {
       return jsonSchemaTransform({ ...route, schema: { ...schema, security, response } });
     },
   });
-  app.get('/openapi.json', { config: { public: true }, schema: { summary: 'This document' } }, async () =>
-    app.swagger(),
+  // The routes never change once the server listens, and nor does the text.
+  let text: string | undefined;
+  app.get('/openapi.json', { config: { public: true }, schema: { summary: 'This document' } }, (_request, reply) =>
+    reply.type('application/json').send((text ??= JSON.stringify(app.swagger()))),
   );
 }

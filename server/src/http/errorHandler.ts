@@ -1,13 +1,16 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { sqlState } from '../database/database';
+import { SQL_STATES, sqlState } from '../database/database';
 import { badInput, conflict, HttpError } from './errors';
 
-/** Raised by the triggers in migrations/0001_locking.sql. */
-const ROUND_LOCKED = 'GL001';
-const UNIQUE_VIOLATION = '23505';
-const FOREIGN_KEY_VIOLATION = '23503';
+/** The code and message of the 409 that answers each refusal by the database. */
+const CONFLICTS: Record<string, [code: string, message: string]> = {
+  [SQL_STATES.roundLocked]: ['round_locked', 'The round is locked'],
+  [SQL_STATES.deletedId]: ['deleted', 'That was deleted, so sending it again does nothing'],
+  [SQL_STATES.uniqueViolation]: ['conflict', 'That id or entry is already in use'],
+  [SQL_STATES.foreignKeyViolation]: ['conflict', 'Something this refers to was just deleted'],
+};
 /** A lost connection, a deadlock, a full server or a shutdown: the same request may well succeed in a moment. */
 const PASSING_FAULT = /^(08|40|53|57P|E[A-Z]{4})/;
 
@@ -16,10 +19,8 @@ function explain(error: FastifyError, request: FastifyRequest): HttpError | null
   const issue = hasZodFastifySchemaValidationErrors(error) && error.validation[0];
   if (issue) return badInput(issue.instancePath.slice(1).replaceAll('/', '.') || 'body', issue.message ?? 'Not valid');
 
-  if (sqlState(error) === ROUND_LOCKED) return conflict('round_locked', 'The round is locked');
-  if (sqlState(error) === UNIQUE_VIOLATION) return conflict('conflict', 'That id or entry is already in use');
-  if (sqlState(error) === FOREIGN_KEY_VIOLATION)
-    return conflict('conflict', 'Something this refers to was just deleted');
+  const refusal = CONFLICTS[sqlState(error) ?? ''];
+  if (refusal) return conflict(...refusal);
 
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new HttpError(413, 'too_large', `The request is over the limit of ${request.routeOptions.bodyLimit} bytes`);

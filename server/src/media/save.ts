@@ -5,7 +5,7 @@ import { inArray, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { sqlState } from '../database/database';
+import { SQL_STATES, sqlState } from '../database/database';
 import { notFound } from '../http/errors';
 import type { Services } from '../services';
 import type { Album } from './albums';
@@ -13,8 +13,6 @@ import type { PreparedMedia } from './prepare';
 import { mediaStorage } from './store';
 import { sweepMediaFiles } from './sweep';
 import { media, mediaFiles } from './tables';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Stores the files and then their row. Where a repeat of the upload got there first, nothing is kept. */
 export async function saveMedia(
@@ -54,7 +52,7 @@ export async function saveMedia(
       return Boolean(added);
     });
   } catch (error) {
-    throw sqlState(error) === FOREIGN_KEY_VIOLATION ? notFound(album.roundId ? 'round' : 'trip') : error;
+    throw sqlState(error) === SQL_STATES.foreignKeyViolation ? notFound(album.roundId ? 'round' : 'trip') : error;
   } finally {
     if (!kept) {
       await db.update(mediaFiles).set({ busyUntil: null }).where(ours);

@@ -8,7 +8,7 @@ import { holdHandicaps, recomputeHandicaps } from '../statistics/handicaps';
 import { requireHost } from './editing';
 import { setHost } from './hosts';
 import { accountsIn } from './lock';
-import { holeScores, roundPlayers, rounds } from './tables';
+import { givenUpSeats, holeScores, roundPlayers, rounds } from './tables';
 
 /** Turns the user's seats into a guest's, and ends their right to keep score as an earlier host. */
 export async function unseat(tx: Db, userId: string, roundIds: string[], guestName: string | null): Promise<void> {
@@ -28,7 +28,14 @@ export async function leaveRound(tx: Db, round: Round, userId: string): Promise<
     if (!heir) throw conflict('last_account', 'Nobody else in this round has an account. Discard it instead.');
     await setHost(tx, round, heir);
   }
-  await unseat(tx, userId, [round.id], round.players.find((player) => player.userId === userId)?.name ?? null);
+  const seat = round.players.find((player) => player.userId === userId);
+  await unseat(tx, userId, [round.id], seat?.name ?? null);
+  if (seat) {
+    await tx
+      .insert(givenUpSeats)
+      .values({ userId, roundPlayerId: seat.id, name: seat.name })
+      .onConflictDoUpdate({ target: [givenUpSeats.userId, givenUpSeats.roundPlayerId], set: { name: seat.name } });
+  }
   if (round.status === 'locked') await recomputeHandicaps(tx, [userId]);
 }
 
@@ -45,7 +52,9 @@ export async function discardRound(tx: Db, round: Round, userId: string): Promis
 /** The rounds that hold the user's id anywhere. */
 export function roundsNaming(userId: string): SQL {
   return sql`(${rounds.id} in ${roundIdsOf(userId)} or ${userId} = any(${rounds.formerHostIds})
-    or ${rounds.id} in (select w.round_id from round_writes w where w.author_id = ${userId}))`;
+    or ${rounds.id} in (select w.round_id from round_writes w where w.author_id = ${userId})
+    or ${rounds.id} in (select p.round_id from given_up_seats g join round_players p on p.id = g.round_player_id
+      where g.user_id = ${userId}))`;
 }
 
 /**
@@ -81,6 +90,18 @@ export async function removeFromRounds(tx: Db, userId: string): Promise<string[]
   const gone = new Set(deleted.map(({ id }) => id));
   const roundIds = held.map(({ id }) => id).filter((id) => !gone.has(id));
   await unseat(tx, userId, roundIds, FORMER_PLAYER);
+  // A seat that has been claimed or renamed since is someone else's.
+  await tx
+    .update(roundPlayers)
+    .set({ guestName: FORMER_PLAYER })
+    .from(givenUpSeats)
+    .where(
+      and(
+        eq(givenUpSeats.userId, userId),
+        eq(givenUpSeats.roundPlayerId, roundPlayers.id),
+        eq(givenUpSeats.name, roundPlayers.guestName),
+      ),
+    );
   await tx
     .update(holeScores)
     .set({ updatedBy: null })

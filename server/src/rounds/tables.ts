@@ -55,13 +55,45 @@ export const rounds = pgTable(
     note: text().notNull().default(''),
     createdAt: createdAt(),
   },
-  (table) => [index().on(table.hostId), index().on(table.tripId), index().on(table.courseId)],
+  (table) => [
+    index().on(table.hostId, table.courseId, table.id),
+    index().on(table.tripId),
+    index().on(table.courseId),
+    // Lists and statistics look at every round of a golfer's, and find all that they need here.
+    index('rounds_headings').on(
+      table.id,
+      table.status,
+      table.date,
+      table.createdAt,
+      table.hostId,
+      table.visibility,
+      table.courseId,
+      table.courseName,
+    ),
+  ],
 );
 
 const ofRound = () =>
   uuid()
     .notNull()
     .references(() => rounds.id, { onDelete: 'cascade' });
+
+/** The paths into a seat's result of the figures in its `tally`, in order. A change to them needs a migration. */
+export const TALLIED = {
+  holesPlayed: 'holesPlayed',
+  gross: 'gross',
+  pickedUp: 'pickedUp',
+  putts: 'putts',
+  par3Holes: 'byPar,3,holes',
+  par3Strokes: 'byPar,3,strokes',
+  par4Holes: 'byPar,4,holes',
+  par4Strokes: 'byPar,4,strokes',
+  par5Holes: 'byPar,5,holes',
+  par5Strokes: 'byPar,5,strokes',
+};
+const tallyOfResult = Object.values(TALLIED).map(
+  (path) => `(result #>> '{${path}}')${path === 'pickedUp' ? '::boolean' : ''}::integer`,
+);
 
 export const roundPlayers = pgTable(
   'round_players',
@@ -81,13 +113,33 @@ export const roundPlayers = pgTable(
     claimToken: text().unique('round_players_claim_token'),
     /** Written once, at the lock. */
     result: jsonb().$type<PlayerResult>(),
+    /** What statistics need of the result, small enough to be read from an index. */
+    tally: integer()
+      .array()
+      .generatedAlwaysAs(sql.raw(`case when result is not null then array[${tallyOfResult.join(', ')}] end`)),
   },
   (table) => [
     unique('round_players_in_round').on(table.roundId, table.id),
     unique('round_players_one_seat_each').on(table.userId, table.roundId),
+    index('round_players_tallies').on(table.userId, table.roundId, table.visibility, table.tally),
     index().on(table.tripMemberId),
     check('round_players_seat', sql`${table.seat} between 1 and 10`),
   ],
+);
+
+/** A seat that an account left to a guest of the same name. Deleting the account takes that name off it. */
+export const givenUpSeats = pgTable(
+  'given_up_seats',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    roundPlayerId: uuid()
+      .notNull()
+      .references(() => roundPlayers.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.roundPlayerId] }), index().on(table.roundPlayerId)],
 );
 
 export const holeScores = pgTable(

@@ -5,7 +5,7 @@ import { countDistinct, desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { roundPlayers, rounds } from '../rounds/tables';
 import { handicapRecords } from './tables';
-import { bestRoundId, figureColumns, played, roundAndCard } from './tallies';
+import { bestRoundId, figureColumns, played, roundOfSeat } from './tallies';
 
 async function latestRecords(db: Db, userId: string): Promise<HandicapRecord[]> {
   const { roundId, date, differential, indexAfter, position } = handicapRecords;
@@ -33,7 +33,7 @@ export async function myStatistics(db: Db, userId: string, today: string): Promi
         days: sql<string[] | null>`json_agg(${rounds.date})`,
       })
       .from(roundPlayers)
-      .innerJoin(roundAndCard, played)
+      .innerJoin(roundOfSeat, played)
       .where(eq(roundPlayers.userId, userId))
       // The rollup's total has no season, and is there even with no rounds.
       .groupBy(sql`rollup (${season})`)

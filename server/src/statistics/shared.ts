@@ -9,7 +9,7 @@ import type { Db } from '../database/database';
 import { requirePerson } from '../friends/people';
 import { roundPlayers, rounds } from '../rounds/tables';
 import { handicapRecords } from './tables';
-import { figureColumns, played, roundAndCard } from './tallies';
+import { figureColumns, played, roundOfSeat } from './tallies';
 
 interface Entry {
   userId: string;
@@ -64,7 +64,7 @@ export async function leaderboard(db: Db, viewerId: string, season: number, metr
           .select({ ...named, value: figureColumns[FIGURE_OF[metric]] })
           .from(users)
           .innerJoin(roundPlayers, eq(roundPlayers.userId, users.id))
-          .innerJoin(roundAndCard, played)
+          .innerJoin(roundOfSeat, played)
           .where(and(circle, between(rounds.date, firstDay, lastDay), seatSharedWith(viewerId)))
           .groupBy(users.id);
   const byName = entries
@@ -82,7 +82,7 @@ export async function userPage(db: Db, viewerId: string, userId: string): Promis
     db
       .select(figureColumns)
       .from(roundPlayers)
-      .innerJoin(roundAndCard, played)
+      .innerJoin(roundOfSeat, played)
       .where(and(eq(roundPlayers.userId, userId), seatSharedWith(viewerId))),
     sharedIndexes(db, viewerId, eq(users.id, userId)),
   ]);

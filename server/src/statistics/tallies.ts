@@ -1,20 +1,23 @@
-/** Which locked cards count towards each figure, as SQL aggregates over seats joined to `roundAndCard`. */
+/** Which locked cards count towards each figure, as SQL aggregates over seats joined to `roundOfSeat`. */
 import type { Figures } from '@golf/core/schemas/statistics';
 import { roundedQuotient } from '@golf/core/scoring/arithmetic';
 import { sql, type SQL } from 'drizzle-orm';
-import { roundPlayers, rounds } from '../rounds/tables';
+import { roundPlayers, rounds, TALLIED } from '../rounds/tables';
 
 /**
- * A seat's round, and its stored result as `card`. Join it on `played`.
+ * A seat's round. Join it on `played`.
  * The limit makes PostgreSQL look each round up by its key, where for a keen golfer it would read the whole table.
  */
-export const roundAndCard = sql`lateral (select * from ${rounds} where ${rounds.id} = ${roundPlayers.roundId} limit 1) rounds
-  cross join jsonb_to_record(${roundPlayers.result})
-    as card("holesPlayed" integer, gross integer, "pickedUp" boolean, putts integer, "byPar" jsonb)`;
+export const roundOfSeat = sql`lateral (select * from ${rounds} where ${rounds.id} = ${roundPlayers.roundId} limit 1) rounds`;
 
-export const played = sql`${rounds.status} = 'locked' and card."holesPlayed" > 0`;
-const fullCard = sql`card."holesPlayed" = 18`;
-const holedOut = sql`${fullCard} and not card."pickedUp"`;
+function tallied(figure: keyof typeof TALLIED): SQL {
+  return sql`${roundPlayers.tally}[${sql.raw(String(Object.keys(TALLIED).indexOf(figure) + 1))}]`;
+}
+
+const gross = tallied('gross');
+const fullCard = sql`${tallied('holesPlayed')} = 18`;
+const holedOut = sql`${fullCard} and ${tallied('pickedUp')} = 0`;
+export const played = sql`${rounds.status} = 'locked' and ${tallied('holesPlayed')} > 0`;
 
 /** The sum and the count come back whole, so that core rounds the mean in integers. */
 function mean(total: SQL, over: SQL): SQL<number | null> {
@@ -28,15 +31,14 @@ function meanOfFullCards(value: SQL): SQL<number | null> {
 }
 
 function parAverage(par: 3 | 4 | 5): SQL<number | null> {
-  const total = (field: string): SQL => sql.raw(`sum((card."byPar" -> '${par}' -> '${field}')::integer)`);
-  return mean(total('strokes'), total('holes'));
+  return mean(sql`sum(${tallied(`par${par}Strokes`)})`, sql`sum(${tallied(`par${par}Holes`)})`);
 }
 
 export const figureColumns: { [Name in keyof Figures]: SQL<Figures[Name]> } = {
   rounds: sql`count(*)::integer`,
-  averageScore: meanOfFullCards(sql`card.gross`),
-  bestScore: sql`min(card.gross) filter (where ${holedOut})`,
-  puttsPerRound: meanOfFullCards(sql`card.putts`),
+  averageScore: meanOfFullCards(gross),
+  bestScore: sql`min(${gross}) filter (where ${holedOut})`,
+  puttsPerRound: meanOfFullCards(tallied('putts')),
   par3Average: parAverage(3),
   par4Average: parAverage(4),
   par5Average: parAverage(5),
@@ -45,4 +47,4 @@ export const figureColumns: { [Name in keyof Figures]: SQL<Figures[Name]> } = {
 /** The round in which the best score was first made. */
 export const bestRoundId = sql<
   string | null
->`(array_agg(${rounds.id} order by card.gross, ${rounds.date}) filter (where ${holedOut}))[1]`;
+>`(array_agg(${rounds.id} order by ${gross}, ${rounds.date}) filter (where ${holedOut}))[1]`;
