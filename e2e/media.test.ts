@@ -122,6 +122,26 @@ test('a photo whose round someone else deleted can be saved and removed from Hom
   await expect.poll(() => storedUploads(page)).toEqual([]);
 });
 
+test('a photo that arrived unbeknown to the phone, and was then deleted, is dropped quietly', async ({ golfer }) => {
+  const ana = await golfer('Ana');
+  const { page } = ana;
+  const round = await onHoleSeven(ana);
+  await page.route(
+    (url) => url.pathname === '/media',
+    async (route) => {
+      const [id] = (await storedUploads(page))[0].split(':').slice(-1);
+      await upload(ana, { id, roundId: round.id });
+      await ana.delete(`/media/${id}`);
+      await route.continue();
+    },
+  );
+  const reply = page.waitForResponse((response) => response.request().method() === 'POST' && response.status() === 409);
+  await choose(page, [jpeg(await scenery(1))]);
+  await reply;
+  await expect.poll(() => storedUploads(page)).toEqual([]);
+  await expect(button(page, 'Camera, hole 7')).toBeVisible();
+});
+
 test('a long video is refused before upload, and a short one gets a poster and plays', async ({ golfer }) => {
   const ana = await golfer('Ana');
   const { page } = ana;

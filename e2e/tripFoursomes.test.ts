@@ -66,7 +66,7 @@ test('drawing by the standings sends the leaders out last, gross or net', async 
   await page.goto(`/trip/${trip.id}/foursomes`);
   expect(await draw(page, trip, 'By gross standings')).toEqual([WORSE, BETTER]);
   expect(await draw(page, trip, 'By net standings')).toEqual([BETTER, WORSE]);
-  await expect(page.getByRole('group', { name: 'Group 1' })).toContainText(/Repeats:.*(Ana & Cara|Cara & Ana) ×2/);
+  await expect(page.getByRole('group', { name: 'Group 1' })).toContainText(/(Ana and Cara|Cara and Ana) meet twice/);
 });
 
 test('a round on a course added there and then is redrawn for those who join later', async ({ golfer }) => {

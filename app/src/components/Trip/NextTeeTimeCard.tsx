@@ -38,7 +38,10 @@ export default function NextTeeTimeCard({ teeTime, timeZone, step }: NextTeeTime
             {status === 'draft' ? 'Your next tee time' : 'Your group is out'}
           </Text>
           <Text maxFontSizeMultiplier={HEADLINE_SCALE} style={[styles.when, { color }]}>
-            <Text style={[styles.time, shared.figures]}>{time}</Text> {tripDayName(day, timeZone, now)}
+            <Text maxFontSizeMultiplier={HEADLINE_SCALE} style={[styles.time, shared.figures]}>
+              {time}
+            </Text>{' '}
+            {tripDayName(day, timeZone, now)}
           </Text>
         </View>
         {course && (

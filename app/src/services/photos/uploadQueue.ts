@@ -58,6 +58,8 @@ async function isBlameless(upload: Upload, { status }: ApiError): Promise<boolea
 async function afterFailure(upload: Upload, error: ApiError): Promise<void> {
   const { id, failures } = upload;
   const { status } = error;
+  // An earlier attempt arrived though its reply did not, and the owner has since deleted it.
+  if (error.code === 'deleted') return removeUpload(upload);
   if (await isBlameless(upload, error)) return rest(id, PAUSE_MS);
   const refused = status >= 400 && status < 500 && status !== 408;
   const delayMs = refused ? undefined : RETRY_DELAYS_MS[failures];

@@ -12,6 +12,7 @@ import type { Loadable } from '@/components/common/QueryView';
 import MediaHero, { SLIM_RATIO } from '@/components/Media/MediaHero';
 import { useFirstPaintDone } from '@/hooks/useFirstPaintDone';
 import { useNow } from '@/hooks/useNow';
+import { radius, useAppTheme } from '@/theme';
 import { localTime } from '@/utils/dates';
 import { isOrganiser, stopsOf, type Stop } from '@/utils/tripPlan';
 import { zoneCity } from '@/utils/tripText';
@@ -26,8 +27,8 @@ interface ItineraryTabProps {
   lead: ReactNode;
 }
 
-/** The first frame holds the next tee time and these. The cover and the other rows follow it. */
-const FIRST_ROWS = 2;
+/** The first frame holds the next tee time and the day's heading. The cover and the day's items follow it. */
+const FIRST_ROWS = 1;
 
 type Row = { id: string; plan: ItineraryDay } | { id: string; stop: Stop };
 
@@ -36,6 +37,7 @@ function rowsOf(plan: ItineraryDay): Row[] {
 }
 
 export default function ItineraryTab({ trip, refetch, lead }: ItineraryTabProps): ReactElement {
+  const { colors } = useAppTheme();
   const now = useNow();
   const painted = useFirstPaintDone();
   const [showEarlier, setShowEarlier] = useState(false);
@@ -56,7 +58,7 @@ export default function ItineraryTab({ trip, refetch, lead }: ItineraryTabProps)
           {painted ? (
             <MediaHero album={{ tripId: trip.id }} canAdd slim={Boolean(lead)} />
           ) : (
-            <View style={styles.heroSpace} />
+            <View style={[styles.heroSpace, { backgroundColor: colors.primaryContainer }]} />
           )}
           {isOrganiser(trip) && clock.day <= trip.endDate && <SetupChecklist trip={trip} />}
           {clock.time !== localTime(new Date(now)) && (
@@ -89,4 +91,4 @@ export default function ItineraryTab({ trip, refetch, lead }: ItineraryTabProps)
   );
 }
 
-const styles = StyleSheet.create({ heroSpace: { width: '100%', aspectRatio: SLIM_RATIO } });
+const styles = StyleSheet.create({ heroSpace: { width: '100%', aspectRatio: SLIM_RATIO, borderRadius: radius.card } });

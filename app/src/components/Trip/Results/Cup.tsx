@@ -15,7 +15,7 @@ interface CupProps {
   results: TripResults;
 }
 
-export default function Cup({ trip, results: { cup } }: CupProps): ReactElement {
+export default function Cup({ trip, results: { cup, players } }: CupProps): ReactElement {
   const navigation = useNavigation();
   if (!cup) {
     const pickTeams = { label: 'Pick the teams', onPress: () => navigation.navigate('CupTeams', { tripId: trip.id }) };
@@ -44,7 +44,7 @@ export default function Cup({ trip, results: { cup } }: CupProps): ReactElement 
           {cup.matches
             .filter((match) => match.day === day)
             .map((match) => (
-              <CupMatchCard key={match.sideGameId} match={match} teams={cup.teams} />
+              <CupMatchCard key={match.sideGameId} match={match} teams={cup.teams} players={players} />
             ))}
         </Fragment>
       ))}

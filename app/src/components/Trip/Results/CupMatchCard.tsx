@@ -1,5 +1,6 @@
-import type { Cup, CupMatch } from '@golf/core/schemas/tripResults';
+import type { Cup, CupMatch, TripPlayer } from '@golf/core/schemas/tripResults';
 import { listed } from '@golf/core/scoring/format';
+import { shortName } from '@golf/core/scoring/names';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -12,12 +13,14 @@ import { spacing, useAppTheme } from '@/theme';
 interface CupMatchCardProps {
   match: CupMatch;
   teams: Cup['teams'];
+  /** Everyone on the trip, among whom a shortened name must stay clear. */
+  players: TripPlayer[];
 }
 
 const STATES = { to_play: 'To play', playing: 'Live', decided: 'Final', void: 'No result' };
 
 /** Two sides with the standing between them. The side that is ahead is filled with its team's colour. */
-export default function CupMatchCard({ match, teams }: CupMatchCardProps): ReactElement {
+export default function CupMatchCard({ match, teams, players }: CupMatchCardProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
   const cramped = useCramped();
@@ -39,7 +42,7 @@ export default function CupMatchCard({ match, teams }: CupMatchCardProps): React
               { color: leader === team ? colors.onTeam : color },
             ]}
           >
-            {name}
+            {shortName(players.find((player) => player.name === name) ?? { id: '', name }, players)}
           </Text>
         ))}
       </View>

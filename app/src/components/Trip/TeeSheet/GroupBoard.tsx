@@ -36,7 +36,7 @@ export default function GroupBoard(props: GroupBoardProps): ReactElement {
 
   function describePair({ memberIds, times }: RepeatedPair): string {
     const names = membersWithIds(trip, memberIds).map((member) => shortName(member, trip.members));
-    return `${names.join(' & ')} ×${times}`;
+    return `${listed(names)} meet ${times === 2 ? 'twice' : `${times} times`}`;
   }
 
   function tap(memberId: string): void {
@@ -92,7 +92,7 @@ export default function GroupBoard(props: GroupBoardProps): ReactElement {
           >
             {repeated.length > 0 && (
               <Fact icon="repeat" color={colors.tertiary}>
-                Repeats: {repeated.map(describePair).join(', ')}
+                {repeated.map(describePair).join('\n')}
               </Fact>
             )}
             {leftOut.length > 0 && (

@@ -21,15 +21,15 @@ export default function PlayerTile({ member, note, selected, isMe, onPress, styl
   const { colors } = useAppTheme();
   const { name, handicapIndex, team } = member;
   const resting = isMe ? colors.primaryContainer : colors.cardBand;
-  const look = [styles.tile, { backgroundColor: selected ? colors.chip : resting }, style];
+  const look = [styles.tile, { backgroundColor: selected ? colors.primary : resting }, style];
   const index = handicapIndex === null ? 'No index' : formatHandicap(handicapIndex);
   const content = (
     <>
       {team !== null && <View style={[styles.edge, { backgroundColor: teamColor(colors, team) }]} />}
-      <Text numberOfLines={2} style={[styles.name, { color: selected ? colors.onChip : colors.onSurface }]}>
+      <Text numberOfLines={2} style={[styles.name, { color: selected ? colors.onPrimary : colors.onSurface }]}>
         {name}
       </Text>
-      <Text numberOfLines={1} style={[styles.index, { color: selected ? colors.onChip : colors.onSurfaceVariant }]}>
+      <Text numberOfLines={2} style={[styles.index, { color: selected ? colors.onPrimary : colors.onSurfaceVariant }]}>
         {[index, isMe && 'You', note].filter(Boolean).join(' · ')}
       </Text>
     </>
