@@ -1,17 +1,15 @@
 // Builds dist/: the server's bundle, a blank embedded database and the web app. Each is skipped while it is current.
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { inputFiles, inRoot, run, unlessCurrent } from './support/steps.mjs';
+import { inRoot, run, unlessCurrent } from './support/steps.mjs';
 
 async function bundleServer() {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
-  const workers = inputFiles('server/src').filter((file) => file.endsWith('.worker.ts'));
   rmSync(inRoot('dist/server'), { recursive: true, force: true });
   await build({
     absWorkingDir: inRoot(),
-    entryPoints: [{ in: 'server/src/cli/main.ts', out: 'cli' }, ...workers],
+    entryPoints: { cli: 'server/src/cli/main.ts' },
     outdir: 'dist/server',
-    entryNames: '[name]',
     bundle: true,
     splitting: true,
     platform: 'node',

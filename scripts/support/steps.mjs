@@ -47,7 +47,7 @@ export function node(args, options) {
  * @param {string} entry
  * @returns {string[]}
  */
-export function inputFiles(entry) {
+function inputFiles(entry) {
   if (!statSync(inRoot(entry)).isDirectory()) return [entry];
   const names = readdirSync(inRoot(entry)).filter((name) => !NOT_INPUT.test(name));
   return names.sort().flatMap((name) => inputFiles(`${entry}/${name}`));

@@ -6,8 +6,10 @@ const inSupportedYears = (value: string): boolean => value >= '1900' && value < 
 const YEAR_RANGE = 'Must be between the years 1900 and 2199';
 
 export const date = z.iso.date('Must be a date such as 2027-05-01').refine(inSupportedYears, YEAR_RANGE);
+/** One with an offset is turned to UTC, since PostgreSQL takes fewer offsets than ISO 8601 does. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Must be an instant such as 2027-05-01T08:10:00Z' })
+  .overwrite((value) => (value.endsWith('Z') ? value : (new Date(value).toJSON() ?? value)))
   .refine(inSupportedYears, YEAR_RANGE);
 
 /** Trimmed text that PostgreSQL can store, which rules out NUL and half of a surrogate pair. */

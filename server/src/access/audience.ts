@@ -1,8 +1,8 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { asColumn } from '../database/columns';
 import type { Db } from '../database/database';
 import { rounds } from '../rounds/tables';
 import { tripMembers } from '../trips/tables';
-import { asColumn } from './checks';
 
 /** A column of everyone who takes part in the selected round, and so receives its events. */
 export const roundAudienceColumn: SQL<string[]> = asColumn(sql<string[]>`to_json(array(

@@ -1,5 +1,6 @@
 /** Checks on one round or trip. What the user may not see is 404, and what they may see but not change is 403. */
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { asColumn } from '../database/columns';
 import type { Db } from '../database/database';
 import { forbidden, notFound } from '../http/errors';
 import { rounds } from '../rounds/tables';
@@ -12,11 +13,6 @@ const ROUND_REFUSALS = {
   participant: 'Only those in the round can do that',
   host: 'Only the host can do that',
 };
-
-/** Drizzle drops table names from the columns of a one-table select, but not from those nested one deeper. */
-export function asColumn<Value>(condition: SQL<Value>): SQL<Value> {
-  return sql<Value>`${condition}`;
-}
 
 export async function requireRound(
   db: Db,

@@ -3,9 +3,9 @@ import { id, instant, type Page, type Visibility } from '@golf/core/schemas/comm
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { visibilityAllows } from '../access/conditions';
-import { users } from '../accounts/tables';
+import { defaultVisibilityOf } from '../accounts/profile';
 import type { Db } from '../database/database';
-import { conflict, forbidden, notFound } from '../http/errors';
+import { forbidden, idInUse, notFound } from '../http/errors';
 import { PAGE_LIMIT, pageOf, readCursor } from '../http/paging';
 import { activities } from './tables';
 
@@ -14,7 +14,12 @@ const cursorKey = z.tuple([instant, id]);
 
 const visibleTo = (viewerId: string): SQL => visibilityAllows(activities.visibility, activities.userId, viewerId);
 
-export async function listActivities(db: Db, viewerId: string, ownerId: string, cursor?: string): Promise<Page<ActivitySummary>> {
+export async function listActivities(
+  db: Db,
+  viewerId: string,
+  ownerId: string,
+  cursor?: string,
+): Promise<Page<ActivitySummary>> {
   const after = readCursor(cursor, cursorKey);
   const rows = await db
     .select(summaryColumns)
@@ -23,7 +28,7 @@ export async function listActivities(db: Db, viewerId: string, ownerId: string, 
       and(
         eq(activities.userId, ownerId),
         visibleTo(viewerId),
-        after && sql`(${activities.startedAt}, ${activities.id}) < (${new Date(after[0]).toISOString()}, ${after[1]})`,
+        after && sql`(${activities.startedAt}, ${activities.id}) < ${after}`,
       ),
     )
     .orderBy(desc(activities.startedAt), desc(activities.id))
@@ -42,18 +47,15 @@ export async function readActivity(db: Db, viewerId: string, activityId: string)
 }
 
 export async function createActivity(db: Db, userId: string, input: ActivityInput): Promise<Activity> {
-  const byDefault = sql`(select ${users.defaultVisibility} from ${users} where ${users.id} = ${userId})`;
-  // PostgreSQL takes fewer offsets than ISO 8601 does.
-  const [startedAt, endedAt] = [new Date(input.startedAt).toISOString(), new Date(input.endedAt).toISOString()];
   await db
     .insert(activities)
-    .values({ ...input, userId, startedAt, endedAt, visibility: input.visibility ?? byDefault })
+    .values({ ...input, userId, visibility: input.visibility ?? defaultVisibilityOf(userId) })
     .onConflictDoNothing();
   const [own] = await db
     .select()
     .from(activities)
     .where(and(eq(activities.id, input.id), eq(activities.userId, userId)));
-  if (!own) throw conflict('id_taken', 'That id is already in use');
+  if (!own) throw idInUse();
   return own;
 }
 
@@ -63,7 +65,12 @@ async function requireOwn(db: Db, userId: string, activityId: string): Promise<A
   return found;
 }
 
-export async function setVisibility(db: Db, userId: string, activityId: string, visibility: Visibility): Promise<Activity> {
+export async function setVisibility(
+  db: Db,
+  userId: string,
+  activityId: string,
+  visibility: Visibility,
+): Promise<Activity> {
   const own = await requireOwn(db, userId, activityId);
   await db.update(activities).set({ visibility }).where(eq(activities.id, activityId));
   return { ...own, visibility };

@@ -1,3 +1,4 @@
+import { counted } from '@golf/core/scoring/format';
 import { sql } from 'drizzle-orm';
 import { createWriteStream, existsSync } from 'node:fs';
 import { cp, mkdir, rename } from 'node:fs/promises';
@@ -76,6 +77,6 @@ export async function backUp(config: Config, file: string): Promise<string> {
     );
     syncToDisk(unfinished);
     await rename(unfinished, file);
-    return `Wrote ${file}: the database and ${files} media ${files === 1 ? 'file' : 'files'}.`;
+    return `Wrote ${file}: the database and ${counted(files, 'media file')}.`;
   });
 }

@@ -1,3 +1,4 @@
+import { counted } from '@golf/core/scoring/format';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { createReadStream } from 'node:fs';
@@ -109,7 +110,7 @@ export async function restore(config: Config, file: string): Promise<string> {
       await db.transaction((tx) => loadTables(tx, folder));
       await migrate(MIGRATIONS);
       await db.execute(sql`analyze`);
-      return `Restored the database and ${files} media ${files === 1 ? 'file' : 'files'}.`;
+      return `Restored the database and ${counted(files, 'media file')}.`;
     } finally {
       await close();
     }

@@ -7,7 +7,7 @@ import { and, count, desc, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { courseVisibleTo } from '../access/conditions';
 import type { Db } from '../database/database';
-import { PAGE_LIMIT, pageOf, readCursor } from '../http/paging';
+import { offsetPage, PAGE_LIMIT, pageOf, readCursor, readOffset } from '../http/paging';
 import { roundPlayers, rounds } from '../rounds/tables';
 import { byName, currentCatalogue, golferEntries, type CourseEntry } from './catalogue';
 import { readCourses } from './read';
@@ -83,18 +83,14 @@ export function nearest(
 }
 
 export async function searchCourses(db: Db, userId: string, query: CourseQuery): Promise<Page<FoundCourse>> {
-  const [skip = 0] = readCursor(query.cursor, z.tuple([z.coerce.number().int().nonnegative()])) ?? [];
+  const skip = readOffset(query.cursor);
   const from = pointOf(query);
   const matches = await matchingCourses(db, userId, query.q);
   const end = skip + PAGE_LIMIT;
   const rows = from
     ? nearest(matches, from, end).slice(skip)
     : matches.slice(skip, end).map((entry) => ({ ...entry, distanceKm: null }));
-  return withDetails(
-    db,
-    userId,
-    pageOf(rows, () => [end - 1]),
-  );
+  return withDetails(db, userId, offsetPage(rows, skip));
 }
 
 /** The latest saved first. */

@@ -1,12 +1,10 @@
 import type { CourseDetail } from '@golf/core/schemas/course';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { asColumn } from '../access/checks';
 import { courseVisibleTo, teeVisibleTo } from '../access/conditions';
+import { asColumn } from '../database/columns';
 import type { Db } from '../database/database';
 import { notFound } from '../http/errors';
-import { courses, favouriteCourses, teeSets } from './tables';
-
-export type CourseRow = typeof courses.$inferSelect;
+import { courses, favouriteCourses, teeSets, type CourseRow } from './tables';
 
 function isFavouriteOf(userId: string): SQL<boolean> {
   return asColumn(sql`exists (select from ${favouriteCourses}

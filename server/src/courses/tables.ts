@@ -28,6 +28,8 @@ export const courses = pgTable(
   (table) => [index().on(table.ownerId), index().on(table.source)],
 );
 
+export type CourseRow = typeof courses.$inferSelect;
+
 const ofCourse = () =>
   uuid()
     .notNull()

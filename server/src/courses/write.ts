@@ -10,7 +10,7 @@ import { v5 as derivedId } from 'uuid';
 import type { z } from 'zod';
 import { teeVisibleTo } from '../access/conditions';
 import type { Db } from '../database/database';
-import { badInput, conflict, forbidden, notFound } from '../http/errors';
+import { badInput, forbidden, idInUse, notFound } from '../http/errors';
 import { requireCourse } from './read';
 import { courses, favouriteCourses, GOLFER_SOURCE, teeSets } from './tables';
 
@@ -25,7 +25,7 @@ export async function addCourse(db: Db, ownerId: string, input: z.infer<typeof c
       .returning({ id: courses.id });
     if (!added) {
       const isRepeat = await tx.$count(courses, and(eq(courses.id, course.id), eq(courses.ownerId, ownerId)));
-      if (!isRepeat) throw conflict('conflict', 'That id is already in use');
+      if (!isRepeat) throw idInUse();
     } else if (tees.length > 0) {
       await tx.insert(teeSets).values(tees.map((tee) => ({ ...tee, ...ownership, courseId: course.id })));
     }

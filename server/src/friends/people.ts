@@ -3,11 +3,11 @@ import type { Page } from '@golf/core/schemas/common';
 import type { Friend, Person, Relation } from '@golf/core/schemas/friend';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { blockedIdsOf } from '../access/conditions';
+import { playingIndex } from '../accounts/profile';
 import { users } from '../accounts/tables';
 import type { Db } from '../database/database';
 import { notFound } from '../http/errors';
-import { PAGE_LIMIT } from '../http/paging';
-import { offsetPage, readOffset } from './offsetPaging';
+import { offsetPage, PAGE_LIMIT, readOffset } from '../http/paging';
 import { blocks, friendships } from './tables';
 
 export function friendshipBetween(one: string, other: string | SQLWrapper): SQL {
@@ -42,8 +42,7 @@ async function selectPeople(
         when ${friendships.status} = 'accepted' then 'friends'
         when ${friendships.requesterId} = ${viewerId} then 'sent'
         when ${friendships.addresseeId} = ${viewerId} then 'received' else 'none' end`,
-      handicapIndex: sql<number | null>`case when ${friendships.status} = 'accepted'
-        then coalesce(${users.computedIndex}, ${users.startingIndex}) end`,
+      handicapIndex: sql<number | null>`case when ${friendships.status} = 'accepted' then ${playingIndex} end`,
     })
     .from(users)
     .leftJoin(friendships, and(friendshipBetween(viewerId, users.id), sql`${friendships.status} <> 'declined'`))

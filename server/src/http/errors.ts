@@ -26,3 +26,8 @@ export function notFound(what: string): HttpError {
 export function conflict(code: string, message: string): HttpError {
   return new HttpError(409, code, message);
 }
+
+/** A create whose id is that of someone else's record. */
+export function idInUse(): HttpError {
+  return conflict('conflict', 'That id is already in use');
+}

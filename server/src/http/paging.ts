@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@golf/core/limits';
 import type { Page } from '@golf/core/schemas/common';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { badInput } from './errors';
 
 /** One more than a page, which shows whether another follows. */
@@ -19,4 +19,16 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   const parsed = key.safeParse(cursor.split('_'));
   if (!parsed.success) throw badInput('cursor', 'Not a cursor from this list');
   return parsed.data;
+}
+
+const offsetKey = z.tuple([z.coerce.number().int().min(0).max(1_000_000)]);
+
+/** Where a page starts, in a short list that is ranked as it is read and so has no stored key to continue from. */
+export function readOffset(cursor: string | undefined): number {
+  return readCursor(cursor, offsetKey)?.[0] ?? 0;
+}
+
+/** `rows` start at `offset`. */
+export function offsetPage<Row>(rows: Row[], offset: number): Page<Row> {
+  return pageOf(rows, () => [offset + PAGE_SIZE]);
 }

@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import parseRange from 'range-parser';
-import { asColumn } from '../access/checks';
-import { sessionUser } from '../accounts/sessions';
+import { bearerToken, sessionUser, signedOut } from '../accounts/sessions';
+import { asColumn } from '../database/columns';
 import { HttpError, notFound } from '../http/errors';
 import { rounds } from '../rounds/tables';
 import { mediaVisibleTo } from './access';
@@ -31,10 +31,11 @@ function rangeOf(request: FastifyRequest, reply: FastifyReply, bytes: number): B
 export const downloadRoutes: FastifyPluginAsyncZod = async (app) => {
   const { store } = await mediaStorage(app.config);
 
-  async function requireMedia({ params, query, headers }: Download): Promise<typeof media.$inferSelect> {
-    const token = headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  async function requireMedia(request: Download): Promise<typeof media.$inferSelect> {
+    const { params, query } = request;
+    const token = bearerToken(request);
     const viewerId = query.signature ? query.viewer : token && (await sessionUser(app.db, token));
-    if (!viewerId) throw new HttpError(401, 'unauthorised', 'Sign in again');
+    if (!viewerId) throw signedOut();
     const [found] = await app.db
       .select({ item: media, visible: asColumn(mediaVisibleTo(viewerId)) })
       .from(media)

@@ -1,8 +1,8 @@
 import type { MediaItem } from '@golf/core/schemas/media';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { asColumn } from '../access/checks';
 import { takesPartInRound, tripIdsOf } from '../access/conditions';
 import { users } from '../accounts/tables';
+import { asColumn } from '../database/columns';
 import type { Db } from '../database/database';
 import { PAGE_LIMIT } from '../http/paging';
 import { rounds } from '../rounds/tables';

@@ -20,11 +20,9 @@ const gallery = { params: idParams, querystring: pageQuery, response: { 200: pag
 
 export const mediaRoutes: FastifyPluginAsyncZod = async (app) => {
   const storage = await mediaStorage(app.config);
-  const stopSweeping = keepSweeping(app);
-  app.addHook('onClose', async () => {
-    await stopSweeping();
-    await storage.close();
-  });
+  app.addHook('onClose', storage.close);
+  // A slow store must not hold up the start.
+  void keepSweeping(app);
   await app.register(uploadRoute);
   await app.register(downloadRoutes);
 
@@ -84,7 +82,7 @@ export const mediaRoutes: FastifyPluginAsyncZod = async (app) => {
       await app.db.delete(media).where(eq(media.id, item.id));
       await announceMedia(app, item);
       // It is deleted either way: a later sweep takes what this one cannot.
-      await sweepMediaFiles(app).catch((error) => log.warn({ err: error.cause ?? error }, 'A file outlived its media'));
+      await sweepMediaFiles(app).catch((err) => log.warn({ err }, 'A file outlived its media'));
       return reply.code(204).send();
     },
   );

@@ -6,8 +6,6 @@ import { openFolderStore } from './folderStore';
 import { openS3Store } from './s3Store';
 import type { MediaStore } from './storeTypes';
 
-export type { MediaStore };
-
 export interface MediaStorage {
   store: MediaStore;
   /** Holds uploads while they arrive and are checked. */

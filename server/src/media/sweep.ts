@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { keepDoing } from '../chores';
 import type { Services } from '../services';
 import { mediaStorage } from './store';
 import { mediaFiles } from './tables';
@@ -47,19 +48,9 @@ async function clearAbandonedUploads({ config }: Services): Promise<void> {
   }
 }
 
-/** Sweeps now and then every minute. The function that it returns stops it, once any sweep under way has ended. */
-export function keepSweeping(app: FastifyInstance): () => Promise<void> {
-  let running: Promise<void> | null = null;
-  function sweep(): void {
-    running ??= clearAbandonedUploads(app)
-      .then(() => sweepMediaFiles(app))
-      .catch((error) => app.log.error({ err: error.cause ?? error }, 'Could not remove deleted media'))
-      .finally(() => (running = null));
-  }
-  sweep();
-  const timer = setInterval(sweep, EVERY_MS).unref();
-  return async () => {
-    clearInterval(timer);
-    await running;
-  };
+export function keepSweeping(app: FastifyInstance): Promise<void> {
+  return keepDoing(app, EVERY_MS, 'Could not remove deleted media', async () => {
+    await clearAbandonedUploads(app);
+    await sweepMediaFiles(app);
+  });
 }

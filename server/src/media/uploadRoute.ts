@@ -5,7 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { conflict, HttpError } from '../http/errors';
+import { HttpError, idInUse } from '../http/errors';
 import { perMinute } from '../http/rateLimits';
 import { announceMedia, requireAlbum, type Album } from './albums';
 import { prepareMedia } from './prepare';
@@ -39,7 +39,7 @@ export const uploadRoute: FastifyPluginAsyncZod = async (app) => {
       await saveMedia(app, userId, received.fields, received.admitted, await prepareMedia(received.files));
     }
     const [item] = await readMedia(app.db, userId, { where: eq(media.id, received.fields.id) });
-    if (item?.ownerId !== userId) throw conflict('conflict', 'That id is already in use');
+    if (item?.ownerId !== userId) throw idInUse();
     if (received.files) await announceMedia(app, item);
     return item;
   }

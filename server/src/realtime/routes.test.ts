@@ -2,6 +2,7 @@ import { UNAUTHORISED_CLOSE } from '@golf/core/schemas/events';
 import { once } from 'node:events';
 import { expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
+import * as sessions from '../accounts/sessions';
 import { useServer } from '../testing/useServer';
 import { presenceOf } from './presence';
 import { MAX_SOCKETS_PER_USER } from './routes';
@@ -19,6 +20,18 @@ test('a socket is closed on a bad token, a bad message or an oversized one', asy
   expect(await closeCodeAfter('{"type":"auth","token":"wrong"}')).toBe(UNAUTHORISED_CLOSE);
   expect(await closeCodeAfter('hello')).toBe(1008);
   expect([1006, 1009]).toContain(await closeCodeAfter('x'.repeat(5000)));
+});
+
+test('a socket is closed when its session ends while it signs in', async () => {
+  const ana = await server.signUp('Ana');
+  const { sessionUser, revokeSession } = sessions;
+  vi.spyOn(sessions, 'sessionUser').mockImplementationOnce(async (db, token) => {
+    const userId = await sessionUser(db, token);
+    await revokeSession(db, token);
+    server.app.hub.disconnect(userId);
+    return userId;
+  });
+  expect(await closeCodeAfter(JSON.stringify({ type: 'auth', token: ana.token }))).toBe(UNAUTHORISED_CLOSE);
 });
 
 test('an event reaches only the users it is for', async () => {

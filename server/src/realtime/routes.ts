@@ -72,6 +72,8 @@ export const realtimeRoutes: FastifyPluginAsync = async (app) => {
       clearTimeout(deadline);
       admit(socket, userId);
       send({ type: 'ready' });
+      // A sign-out closes the sockets that it finds, and one during the first look-up did not find this.
+      if (!(await sessionUser(app.db, token))) socket.close(UNAUTHORISED_CLOSE);
     }
 
     socket.on('pong', () => (answered = true));

@@ -6,8 +6,7 @@ import { requireTrip } from '../access/checks';
 import type { Db } from '../database/database';
 import { badInput, conflict, forbidden } from '../http/errors';
 import { recomputeHandicaps } from '../statistics/handicaps';
-import { requireHost } from './editing';
-import { accountsIn } from './lock';
+import { accountsIn, requireHost } from './editing';
 import { roundPlayers, rounds } from './tables';
 
 function withRating(round: Round, { teeSetId, rating, slope }: NonNullable<RoundChange['rating']>): Round['tees'] {

@@ -1,19 +1,16 @@
 import type { Round } from '@golf/core/schemas/round';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { roundAudienceColumn } from '../access/audience';
 import { requireRound } from '../access/checks';
 import type { Db } from '../database/database';
 import { conflict, forbidden } from '../http/errors';
 import type { Services } from '../services';
 import { loadRound } from './load';
-import { rounds, roundWrites } from './tables';
+import { nextVersion, rounds, roundWrites } from './tables';
 
 /** Holds the round until the transaction ends, and marks it as changed. */
 export async function holdRound(tx: Db, roundId: string): Promise<void> {
-  await tx
-    .update(rounds)
-    .set({ version: sql`${rounds.version} + 1` })
-    .where(eq(rounds.id, roundId));
+  await tx.update(rounds).set({ version: nextVersion }).where(eq(rounds.id, roundId));
 }
 
 /** Runs a change by one who takes part in the round, with no score or other change coming between. */
@@ -77,4 +74,8 @@ export function requireHost(round: Pick<Round, 'hostId'>, userId: string): void 
 
 export function requireOpen(round: Pick<Round, 'status'>): void {
   if (round.status === 'locked') throw conflict('round_locked', 'The round is locked');
+}
+
+export function accountsIn(round: Pick<Round, 'players'>): string[] {
+  return round.players.flatMap(({ userId }) => userId ?? []);
 }

@@ -2,12 +2,11 @@ import { HOST_AWAY_MINUTES } from '@golf/core/limits';
 import { withHost } from '@golf/core/rounds/roles';
 import type { Round, RoundPresence } from '@golf/core/schemas/round';
 import { eq, sql } from 'drizzle-orm';
-import { asColumn } from '../access/checks';
+import { asColumn } from '../database/columns';
 import type { Db } from '../database/database';
 import { badInput, forbidden } from '../http/errors';
 import { presenceOf } from '../realtime/presence';
-import { requireOpen } from './editing';
-import { accountsIn } from './lock';
+import { accountsIn, requireOpen } from './editing';
 import { rounds } from './tables';
 
 async function hostIsAway(db: Db, round: Round): Promise<boolean> {

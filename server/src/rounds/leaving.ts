@@ -5,10 +5,9 @@ import { roundIdsOf } from '../access/conditions';
 import type { Db } from '../database/database';
 import { conflict } from '../http/errors';
 import { holdHandicaps, recomputeHandicaps } from '../statistics/handicaps';
-import { requireHost } from './editing';
+import { accountsIn, requireHost } from './editing';
 import { setHost } from './hosts';
-import { accountsIn } from './lock';
-import { givenUpSeats, holeScores, roundPlayers, rounds } from './tables';
+import { givenUpSeats, holeScores, nextVersion, roundPlayers, rounds } from './tables';
 
 /** Turns the user's seats into a guest's, and ends their right to keep score as an earlier host. */
 export async function unseat(tx: Db, userId: string, roundIds: string[], guestName: string | null): Promise<void> {
@@ -64,7 +63,7 @@ export function roundsNaming(userId: string): SQL {
 export async function removeFromRounds(tx: Db, userId: string): Promise<string[]> {
   const held = await tx
     .update(rounds)
-    .set({ version: sql`${rounds.version} + 1` })
+    .set({ version: nextVersion })
     .where(roundsNaming(userId))
     .returning({ id: rounds.id });
 

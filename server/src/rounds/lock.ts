@@ -1,4 +1,3 @@
-import type { Round } from '@golf/core/schemas/round';
 import type { LockRequest } from '@golf/core/schemas/roundInput';
 import { cardGaps } from '@golf/core/scoring/gaps';
 import { playerResult } from '@golf/core/scoring/playerResult';
@@ -7,12 +6,8 @@ import { eq, sql } from 'drizzle-orm';
 import { conflict } from '../http/errors';
 import type { Services } from '../services';
 import { recomputeHandicaps } from '../statistics/handicaps';
-import { requireHost, watchersOf, withRound } from './editing';
+import { accountsIn, requireHost, watchersOf, withRound } from './editing';
 import { roundPlayers, rounds } from './tables';
-
-export function accountsIn(round: Pick<Round, 'players'>): string[] {
-  return round.players.flatMap(({ userId }) => userId ?? []);
-}
 
 export async function lockRound(
   { db, hub }: Services,

@@ -3,9 +3,10 @@ import type { Occupant } from '@golf/core/rounds/arrangement';
 import type { Visibility } from '@golf/core/schemas/common';
 import type { PlayerInput } from '@golf/core/schemas/roundInput';
 import { inArray, sql } from 'drizzle-orm';
-import { asColumn } from '../access/checks';
 import { blockedIdsOf, maySeat } from '../access/conditions';
+import { playingIndex } from '../accounts/profile';
 import { users } from '../accounts/tables';
+import { asColumn } from '../database/columns';
 import type { Db } from '../database/database';
 import { isOnTrip, readMembers, type Member } from '../trips/roster';
 
@@ -32,7 +33,7 @@ export async function findOccupants(
     .select({
       id: users.id,
       name: users.displayName,
-      handicapIndex: sql<number | null>`coalesce(${users.computedIndex}, ${users.startingIndex})`,
+      handicapIndex: playingIndex,
       visibility: users.defaultVisibility,
       allowed: asColumn(maySeat(users.id, hostId)),
       blocked: asColumn(sql<boolean>`${users.id} in ${blockedIdsOf(hostId)}`),

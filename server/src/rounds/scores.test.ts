@@ -150,6 +150,13 @@ test("a cell's history says who wrote what", async () => {
   ]);
 });
 
+test('a write stamped with any offset from UTC shows in the history', async () => {
+  const { ana, path, seats, write } = await twoBall();
+  await write(ana, cell(seats[0], 1, 4, { updatedAt: '2026-06-01T23:30:00+23:00' }), cell(seats[0], 1, 5));
+  const { items } = await ana.get(`${path}/history?roundPlayerId=${seats[0]}&hole=1`);
+  expect(items).toMatchObject([{ strokes: 5 }, { strokes: 4, updatedAt: '2026-06-01T00:30:00.000Z' }]);
+});
+
 test('a tied skin carries to the next hole', async () => {
   const ana = await server.signUp('Ana');
   const round = await startRound(ana, [ana, 'Ben', 'Cara'], {

@@ -5,7 +5,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import { requireRound } from '../access/checks';
-import { users } from '../accounts/tables';
+import { defaultVisibilityOf } from '../accounts/profile';
 import type { Db } from '../database/database';
 import { conflict, notFound } from '../http/errors';
 import { recomputeHandicaps } from '../statistics/handicaps';
@@ -98,10 +98,9 @@ export const seatRoutes: FastifyPluginAsyncZod = async (app) => {
           and(eq(roundPlayers.roundId, offer.roundId), eq(roundPlayers.userId, userId)),
         );
         if (seated > 0) throw conflict('already_seated', 'You already have a seat in this round');
-        const visibility = sql`(select ${users.defaultVisibility} from ${users} where ${users.id} = ${userId})`;
         await tx
           .update(roundPlayers)
-          .set({ userId, guestName: null, claimToken: null, visibility })
+          .set({ userId, guestName: null, claimToken: null, visibility: defaultVisibilityOf(userId) })
           .where(eq(roundPlayers.claimToken, token));
         await recomputeHandicaps(tx, [userId]);
       });

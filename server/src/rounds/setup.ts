@@ -12,7 +12,7 @@ import { courses, GOLFER_SOURCE, teeSets } from '../courses/tables';
 import type { Db } from '../database/database';
 import { badInput, conflict, HttpError, notFound } from '../http/errors';
 import { findOccupants, type NewOccupant } from './occupants';
-import { roundPlayers, rounds, sideGames } from './tables';
+import { nextVersion, roundPlayers, rounds, sideGames } from './tables';
 
 function courseTees(tx: Db, userId: string, courseId: string): Promise<TeeSet[]> {
   const { id, name, pars, rating, slope, strokeIndex, yardages } = teeSets;
@@ -149,7 +149,7 @@ export async function changeSetup(
   const { players, sideGames: games, ...columns } = arrangement;
   await tx
     .update(rounds)
-    .set({ ...columns, version: sql`${rounds.version} + 1` })
+    .set({ ...columns, version: nextVersion })
     .where(eq(rounds.id, round.id));
   await tx.delete(roundPlayers).where(and(eq(roundPlayers.roundId, round.id), notInArray(roundPlayers.id, keptIds)));
   for (const { name, ...seat } of players.filter(seatFor)) {

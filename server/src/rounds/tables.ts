@@ -73,6 +73,8 @@ export const rounds = pgTable(
   ],
 );
 
+export const nextVersion = sql`${rounds.version} + 1`;
+
 const ofRound = () =>
   uuid()
     .notNull()

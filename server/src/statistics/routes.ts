@@ -1,7 +1,7 @@
 import { idParams, page } from '@golf/core/schemas/common';
 import * as shapes from '@golf/core/schemas/statistics';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { offsetPage, readOffset } from '../friends/offsetPaging';
+import { offsetPage, readOffset } from '../http/paging';
 import { myStatistics } from './myStatistics';
 import { leaderboard, userPage } from './shared';
 

@@ -4,10 +4,10 @@ import { dayAfter, daysBetween, tripClock } from '@golf/core/trips/localTime';
 import { and, eq, gt, ne, not, notInArray, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { tripIdsOf } from '../access/conditions';
-import { users } from '../accounts/tables';
+import { defaultVisibilityOf, playingIndexOf } from '../accounts/profile';
 import type { Db } from '../database/database';
-import { badInput, conflict, notFound } from '../http/errors';
-import { rounds } from '../rounds/tables';
+import { badInput, conflict, idInUse } from '../http/errors';
+import { nextVersion, rounds } from '../rounds/tables';
 import { refreshDrafts, rehostDrafts } from './drafts';
 import { updateTrip, type TripEdit, type TripRow } from './editing';
 import { stopsOf } from './itinerary';
@@ -24,21 +24,19 @@ function requireDates({ startDate, endDate }: Pick<TripRow, 'startDate' | 'endDa
 /** Makes a trip with its organiser on it. A repeat does nothing. */
 export async function createTrip(tx: Db, userId: string, input: TripInput): Promise<void> {
   requireDates(input);
-  const [user] = await tx.select().from(users).where(eq(users.id, userId));
-  if (!user) throw notFound('user');
   const created = await tx
     .insert(trips)
     .values({
       ...input,
       organiserId: userId,
       timeZone: input.timeZone ?? (await zoneAt(input)),
-      visibility: input.visibility ?? user.defaultVisibility,
+      visibility: input.visibility ?? defaultVisibilityOf(userId),
     })
     .onConflictDoNothing()
     .returning({ id: trips.id });
   if (created.length === 0) {
     const own = await tx.$count(trips, and(eq(trips.id, input.id), sql`${trips.id} in ${tripIdsOf(userId)}`));
-    if (own === 0) throw conflict('conflict', 'That id is already in use');
+    if (own === 0) throw idInUse();
     return;
   }
   await tx.insert(tripMembers).values({
@@ -47,7 +45,7 @@ export async function createTrip(tx: Db, userId: string, input: TripInput): Prom
     userId,
     role: 'organiser',
     status: 'joined',
-    handicapIndex: user.computedIndex ?? user.startingIndex,
+    handicapIndex: playingIndexOf(userId),
   });
 }
 
@@ -115,9 +113,6 @@ export async function deleteTrip({ tx, trip }: TripEdit): Promise<void> {
   const ofTrip = eq(rounds.tripId, trip.id);
   const today = tripClock(Date.now(), trip.timeZone).day;
   await clearDrafts(tx, and(ofTrip, or(gt(rounds.date, today), isStale, not(isSeated))));
-  await tx
-    .update(rounds)
-    .set({ tripId: null, version: sql`${rounds.version} + 1` })
-    .where(ofTrip);
+  await tx.update(rounds).set({ tripId: null, version: nextVersion }).where(ofTrip);
   await tx.delete(trips).where(eq(trips.id, trip.id));
 }

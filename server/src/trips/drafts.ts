@@ -5,14 +5,14 @@ import type { Round } from '@golf/core/schemas/round';
 import type { Setup } from '@golf/core/schemas/roundInput';
 import type { SideGame } from '@golf/core/schemas/sideGame';
 import { fitGames } from '@golf/core/trips/games';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import { v5 as derivedId } from 'uuid';
 import { badInput, HttpError } from '../http/errors';
 import { holdRound } from '../rounds/editing';
 import { loadRounds } from '../rounds/load';
 import { changeSetup, createRound } from '../rounds/setup';
-import { roundPlayers, rounds, sideGames } from '../rounds/tables';
+import { nextVersion, roundPlayers, rounds, sideGames } from '../rounds/tables';
 import type { TripEdit } from './editing';
 import { hasJoined, readMembers, type Member } from './roster';
 import { formerLineUps, itineraryItems, teeSheets } from './tables';
@@ -149,7 +149,7 @@ export async function leaveDrafts(edit: TripEdit, memberId: string): Promise<voi
 export async function rehostDrafts({ tx, trip, changedRoundIds }: TripEdit): Promise<void> {
   const moved = await tx
     .update(rounds)
-    .set({ hostId: trip.organiserId, formerHostIds: [], visibility: 'private', version: sql`${rounds.version} + 1` })
+    .set({ hostId: trip.organiserId, formerHostIds: [], visibility: 'private', version: nextVersion })
     .where(and(eq(rounds.tripId, trip.id), eq(rounds.status, 'draft'), ne(rounds.hostId, trip.organiserId)))
     .returning({ id: rounds.id });
   for (const { id } of moved) changedRoundIds.add(id);

@@ -3,14 +3,15 @@ import type { JoinOffer } from '@golf/core/schemas/trip';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { blockedIdsOf } from '../access/conditions';
+import { defaultVisibilityOf, playingIndexOf } from '../accounts/profile';
 import type { Db } from '../database/database';
 import { conflict, notFound } from '../http/errors';
 import { setHost } from '../rounds/hosts';
 import { unseat } from '../rounds/leaving';
-import { roundPlayers, rounds } from '../rounds/tables';
+import { nextVersion, roundPlayers, rounds } from '../rounds/tables';
 import { recomputeHandicaps } from '../statistics/handicaps';
 import type { TripEdit, TripRow } from './editing';
-import { admit, ownIndex, requireRoomForMembers } from './members';
+import { admit, requireRoomForMembers } from './members';
 import { readTripRounds } from './playedRounds';
 import { hasJoined, readMembers, type Member } from './roster';
 import { tripMembers, trips } from './tables';
@@ -69,16 +70,14 @@ async function claimGuest(edit: TripEdit, userId: string, guest: Member, members
       userId,
       role: own?.role,
       team: guest.team ?? own?.team,
-      handicapIndex: guest.handicapIndex ?? own?.handicapIndex ?? (guestSeats.length > 0 ? null : ownIndex(userId)),
+      handicapIndex:
+        guest.handicapIndex ?? own?.handicapIndex ?? (guestSeats.length > 0 ? null : playingIndexOf(userId)),
     })
     .where(eq(tripMembers.id, guest.id));
 
   const [roundIds, seatIds] = [guestSeats.map(({ roundId }) => roundId), guestSeats.map(({ id }) => id)];
-  await tx
-    .update(rounds)
-    .set({ version: sql`${rounds.version} + 1` })
-    .where(inArray(rounds.id, roundIds));
-  const visibility = sql`(select u.default_visibility from users u where u.id = ${userId})`;
+  await tx.update(rounds).set({ version: nextVersion }).where(inArray(rounds.id, roundIds));
+  const visibility = defaultVisibilityOf(userId);
   await tx
     .update(roundPlayers)
     .set({ userId, guestName: null, tripMemberId: guest.id, claimToken: null, visibility })
@@ -101,11 +100,7 @@ export async function undoClaim(edit: TripEdit, member: Member): Promise<void> {
     .select({ id: roundPlayers.roundId })
     .from(roundPlayers)
     .where(and(eq(roundPlayers.tripMemberId, member.id), eq(roundPlayers.userId, userId)));
-  const held = await tx
-    .update(rounds)
-    .set({ version: sql`${rounds.version} + 1` })
-    .where(inArray(rounds.id, seatedIn))
-    .returning();
+  const held = await tx.update(rounds).set({ version: nextVersion }).where(inArray(rounds.id, seatedIn)).returning();
   for (const round of held) {
     const earlierHostId = round.formerHostIds.at(-1);
     if (round.hostId === userId && earlierHostId) await setHost(tx, round, earlierHostId);
@@ -124,7 +119,7 @@ export async function undoClaim(edit: TripEdit, member: Member): Promise<void> {
   await recomputeHandicaps(tx, [userId]);
   await tx
     .insert(tripMembers)
-    .values({ id: randomUUID(), tripId: trip.id, userId, role, status, handicapIndex: ownIndex(userId) });
+    .values({ id: randomUUID(), tripId: trip.id, userId, role, status, handicapIndex: playingIndexOf(userId) });
   await requireRoomForMembers(edit);
 }
 

@@ -1,10 +1,11 @@
 import type { CupInput, MemberChange, MemberInput } from '@golf/core/schemas/trip';
 import { MAX_MEMBERS } from '@golf/core/trips/limits';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { blockedIdsOf, maySeat } from '../access/conditions';
+import { playingIndexOf } from '../accounts/profile';
 import { users } from '../accounts/tables';
 import { badInput, conflict, forbidden, notFound } from '../http/errors';
-import { roundPlayers, rounds } from '../rounds/tables';
+import { nextVersion, roundPlayers, rounds } from '../rounds/tables';
 import { refreshDrafts } from './drafts';
 import { updateTrip, type TripEdit } from './editing';
 import { isOnTrip, readMembers, requirePlayers, type Member } from './roster';
@@ -12,11 +13,6 @@ import { tripMembers } from './tables';
 
 /** Rows are kept for those who have gone, so there is a limit on those too. */
 const MAX_MEMBERS_EVER = 1000;
-
-/** The index that a user brings to a trip. */
-export function ownIndex(userId: string): SQL<number | null> {
-  return sql`(select coalesce(u.computed_index, u.starting_index) from users u where u.id = ${userId})`;
-}
 
 /** Call it after adding members. It refuses the whole change if they do not fit. */
 export async function requireRoomForMembers({ tx, trip }: TripEdit): Promise<void> {
@@ -71,7 +67,7 @@ export async function addMembers(edit: TripEdit, inputs: MemberInput[]): Promise
 export async function admit({ tx }: TripEdit, memberId: string, userId: string): Promise<void> {
   await tx
     .update(tripMembers)
-    .set({ status: 'joined', handicapIndex: sql`coalesce(${tripMembers.handicapIndex}, ${ownIndex(userId)})` })
+    .set({ status: 'joined', handicapIndex: sql`coalesce(${tripMembers.handicapIndex}, ${playingIndexOf(userId)})` })
     .where(eq(tripMembers.id, memberId));
 }
 
@@ -90,7 +86,7 @@ export async function renameSeats(
   const own = and(eq(roundPlayers.tripMemberId, memberId), isNull(roundPlayers.userId));
   const held = await tx
     .update(rounds)
-    .set({ version: sql`${rounds.version} + 1` })
+    .set({ version: nextVersion })
     .where(
       and(
         eq(rounds.tripId, trip.id),

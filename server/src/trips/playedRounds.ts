@@ -2,7 +2,7 @@ import { withPlayers, type Entrant, type TripRound, type TripSeat } from '@golf/
 import { digestRound, type RoundDigest } from '@golf/core/trips/roundDigest';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { asColumn } from '../access/checks';
+import { asColumn } from '../database/columns';
 import type { Db } from '../database/database';
 import { loadRounds, seatName } from '../rounds/load';
 import { rounds } from '../rounds/tables';

@@ -4,7 +4,7 @@ import { tripAudience } from '../access/audience';
 import { requireTrip } from '../access/checks';
 import { users } from '../accounts/tables';
 import type { Db } from '../database/database';
-import { conflict, forbidden, notFound } from '../http/errors';
+import { forbidden, idInUse, notFound } from '../http/errors';
 import { PAGE_LIMIT } from '../http/paging';
 import type { Services } from '../services';
 import { tripPosts } from './tables';
@@ -45,7 +45,7 @@ export async function addPost(
     .onConflictDoNothing()
     .returning({ id: tripPosts.id });
   const [saved] = await selectPosts(db, eq(tripPosts.id, post.id));
-  if (saved?.authorId !== userId || saved.tripId !== tripId) throw conflict('conflict', 'That id is already in use');
+  if (saved?.authorId !== userId || saved.tripId !== tripId) throw idInUse();
   if (added.length > 0) hub.publish(await tripAudience(db, tripId), { type: 'post.created', tripId, postId: post.id });
   return saved;
 }

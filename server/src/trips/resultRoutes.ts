@@ -1,20 +1,16 @@
-import { PAGE_SIZE } from '@golf/core/limits';
 import { page, pageQuery } from '@golf/core/schemas/common';
 import { roundSummary } from '@golf/core/schemas/round';
 import { boardQuery, boardRow, tripResults } from '@golf/core/schemas/tripResults';
 import { tripBoard } from '@golf/core/trips/boards';
 import { and, eq, ne } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { requireTrip } from '../access/checks';
-import { readCursor } from '../http/paging';
+import { offsetPage, readOffset } from '../http/paging';
 import { listRounds } from '../rounds/list';
 import { rounds } from '../rounds/tables';
 import { readResults } from './results';
 import { resultsFile } from './resultsFile';
 import { params } from './routeParts';
-
-const rowsSeen = z.tuple([z.coerce.number().int().min(0)]);
 
 export const resultRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
@@ -50,10 +46,9 @@ export const resultRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     async ({ userId, params: { id }, query: { metric, day, cursor } }) => {
-      const [start] = readCursor(cursor, rowsSeen) ?? [0];
+      const offset = readOffset(cursor);
       const board = tripBoard(await readResults(app.db, userId, id), metric, day);
-      const end = start + PAGE_SIZE;
-      return { items: board.slice(start, end), nextCursor: board.length > end ? String(end) : null };
+      return offsetPage(board.slice(offset), offset);
     },
   );
 

@@ -1,8 +1,9 @@
 /** A draft outlives its trip for a week, since a group with no signal may have been scoring on it. */
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { keepDoing } from '../chores';
 import type { Db } from '../database/database';
-import { rounds } from '../rounds/tables';
+import { nextVersion, rounds } from '../rounds/tables';
 
 const EVERY_MS = 60 * 60_000;
 
@@ -14,7 +15,7 @@ export async function clearDrafts(db: Db, which: SQL | undefined): Promise<void>
   const drafts = and(which, eq(rounds.status, 'draft'));
   await db
     .update(rounds)
-    .set({ status: 'in_progress', version: sql`${rounds.version} + 1` })
+    .set({ status: 'in_progress', version: nextVersion })
     .where(and(drafts, isSeated, sql`exists (select from media m where m.round_id = ${rounds.id})`));
   await db.delete(rounds).where(drafts);
 }
@@ -23,11 +24,6 @@ export function clearStrayDrafts(db: Db): Promise<void> {
   return clearDrafts(db, and(isNull(rounds.tripId), isStale));
 }
 
-/** Clears them now and then every hour. */
-export async function keepClearingDrafts(app: FastifyInstance): Promise<void> {
-  const clear = (): Promise<void> =>
-    clearStrayDrafts(app.db).catch((error) => app.log.error({ err: error.cause ?? error }, 'Could not clear drafts'));
-  await clear();
-  const timer = setInterval(clear, EVERY_MS).unref();
-  app.addHook('onClose', async () => clearInterval(timer));
+export function keepClearingDrafts(app: FastifyInstance): Promise<void> {
+  return keepDoing(app, EVERY_MS, 'Could not clear drafts', () => clearStrayDrafts(app.db));
 }

@@ -7,7 +7,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { readCourses } from '../courses/read';
 import { badInput, conflict, notFound } from '../http/errors';
-import { emptyDraft, holdDrafts, seatGroup, type SheetRow } from './drafts';
+import { holdDrafts, seatGroup, type SheetRow } from './drafts';
 import type { TripEdit } from './editing';
 import { dissolveGroups, requireRoomForItems, requireTripDay } from './items';
 import { stopsOf, type Stop } from './itinerary';
@@ -119,7 +119,7 @@ export async function saveTeeSheet(edit: TripEdit, id: string, input: TeeSheetIn
   const dropped = items.filter((item) => !groups.some((group) => group.id === item.id));
   const droppedIds = dropped.map((item) => item.id);
   await tx.delete(itineraryItems).where(inArray(itineraryItems.id, droppedIds));
-  for (const draft of dropped.flatMap(({ roundId }) => drafts.get(roundId ?? '') ?? [])) await emptyDraft(edit, draft);
+  await dissolveGroups(edit, dropped);
 
   for (const [slot, group] of groups.entries()) {
     const item = items.find((candidate) => candidate.id === group.id);

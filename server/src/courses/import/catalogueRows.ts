@@ -1,12 +1,11 @@
 import { pointOf } from '@golf/core/places/distance';
 import type { Gazetteer, Town } from '../../places/gazetteer';
 import { catalogueId } from '../starter';
-import type { courses, teeSets } from '../tables';
+import type { CourseRow, teeSets } from '../tables';
 import { teesFrom } from './cards';
 import type { Group } from './duplicates';
 import type { CourseRecord, Note } from './record';
 
-export type CourseRow = typeof courses.$inferSelect;
 export type TeeRow = typeof teeSets.$inferSelect;
 
 const NEARBY_KM = 40;
@@ -22,7 +21,7 @@ function regionOf(records: CourseRecord[], towns: Town[], places: Gazetteer): st
 }
 
 /** The course and tees that a group of records comes to. */
-export function rowsOf(
+export function catalogueRowsOf(
   id: string,
   group: Group,
   isWithdrawn: (record: CourseRecord) => boolean,

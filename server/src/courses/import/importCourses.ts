@@ -5,6 +5,7 @@
 import { sum } from '@golf/core/scoring/arithmetic';
 import { counted } from '@golf/core/scoring/format';
 import { getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { randomUUID } from 'node:crypto';
 import { basename } from 'node:path';
@@ -14,8 +15,8 @@ import { OperatorError } from '../../operatorError';
 import { gazetteer, type Gazetteer } from '../../places/gazetteer';
 import { markCatalogueChanged } from '../catalogue';
 import { addStarterCourses, catalogueId, starterRecords } from '../starter';
-import { catalogueState, courseRecords, courses, GOLFER_SOURCE, teeSets } from '../tables';
-import { rowsOf, type CourseRow, type TeeRow } from './catalogueRows';
+import { catalogueState, courseRecords, courses, GOLFER_SOURCE, teeSets, type CourseRow } from '../tables';
+import { catalogueRowsOf, type TeeRow } from './catalogueRows';
 import { groupDuplicates } from './duplicates';
 import { readCourseFile } from './readFile';
 import type { CourseRecord, Note } from './record';
@@ -48,11 +49,10 @@ async function save<Row extends object>(
   rows: Map<string, Row>,
 ): Promise<string> {
   const differing = [...rows].filter(([id, row]) => !isDeepStrictEqual(stored.get(id), row));
-  const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
   const set = Object.fromEntries(
     Object.keys(getTableColumns(table)).map((name): [string, SQL] => [
       name,
-      sql`excluded.${sql.identifier(snakeCase(name))}`,
+      sql`excluded.${sql.identifier(toSnakeCase(name))}`,
     ]),
   );
   for (let at = 0; at < differing.length; at += ROWS_A_STATEMENT) {
@@ -92,7 +92,7 @@ async function rebuildCatalogue(tx: Db, incoming: CourseRecord[], places: Gazett
         ? fresh
         : (earlier.find((known) => storedCourses.has(known)) ?? (taken.has(fresh) ? randomUUID() : fresh));
     taken.add(id);
-    const { course, tees, notes } = rowsOf(id, group, isWithdrawn, places);
+    const { course, tees, notes } = catalogueRowsOf(id, group, isWithdrawn, places);
     if (course.listed || storedCourses.has(id)) newCourses.set(id, course);
     newTees.push(...tees);
     for (const record of group)
