@@ -51,8 +51,17 @@ export function decimal(value: unknown, what: string): number | null {
   return number;
 }
 
+/** Decimal degrees: signed, with a compass letter ("3.84° W"), or negative as accounts have it ("(3.84)", "3.84-"). */
+function degrees(value: unknown, what: string, [positive, negative]: 'NS' | 'EW'): number | null {
+  const signed = cleanText(value)
+    ?.replace(/ ?°/, '')
+    .replace(new RegExp(`^([\\d.,]+) ?${positive}$`, 'i'), '$1')
+    .replace(new RegExp(`^([\\d.,]+) ?[-${negative}]$|^\\(([\\d.,]+)\\)$`, 'i'), '-$1$2');
+  return decimal(signed, what);
+}
+
 export function position(latitude: unknown, longitude: unknown): { lat: number | null; lng: number | null } {
-  const [lat, lng] = [decimal(latitude, 'the latitude'), decimal(longitude, 'the longitude')];
+  const [lat, lng] = [degrees(latitude, 'the latitude', 'NS'), degrees(longitude, 'the longitude', 'EW')];
   // Exports put 0, 0 for a position that they lack.
   if (!lat && !lng) return { lat: null, lng: null };
   if (lat === null || lng === null) throw new BadRow('only one of latitude and longitude');

@@ -141,6 +141,14 @@ test('a tee file is read as a spreadsheet saves it; a new rating replaces the ol
   ]);
 });
 
+test('a position may have compass letters or an accountant’s minus, and a title may start with a bracket', async () => {
+  const positions = ['56.38° N,3.84° W', '56.38,(3.84)', '56.38n,3.84-', '3.84 W,56.38 N'];
+  const rows = positions.map((position, at) => `Brae ${at},GB,${position},White,${PARS.join(' ')}`);
+  const report = await run(await fileOf(['[Draft] Ratings', 'course,country,lat,lng,tee,pars', ...rows].join('\n')));
+  expect(await find('brae')).toMatchObject(Array(3).fill({ lat: 56.38, lng: -3.84 }));
+  expect(report).toMatch(/the latitude is not a number\n +line 6/);
+});
+
 test('each bad row of a tee file is reported by line', async () => {
   const nine = PARS.slice(0, 9).join(' ');
   const rows = [
@@ -158,6 +166,7 @@ test('each bad row of a tee file is reported by line', async () => {
 });
 
 test.each([
+  ['', /it is empty/],
   ['hello', /no header row/],
   ['{"type":"Topology"}', /not a GeoJSON FeatureCollection/],
   [Buffer.from('course,country,tee\nCôte,FR,Red', 'latin1'), /not UTF-8/],

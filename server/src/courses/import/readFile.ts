@@ -31,7 +31,8 @@ async function readText(path: string): Promise<string> {
 }
 
 function readContents(text: string, places: Gazetteer): FileContents {
-  if (/^\s*[{[]/.test(text)) return readOpenStreetMap(text, places);
+  if (!text.trim()) throw new OperatorError('it is empty');
+  if (/^\s*(\{|\[\s*[{[\]])/.test(text)) return readOpenStreetMap(text, places);
   const table = readTable(text);
   if (table.has(...TEE_COLUMNS)) return readTeeFile(table);
   if (table.has('id') && table.has('latitude')) return readOpenGolfApi(table);
