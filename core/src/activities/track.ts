@@ -28,7 +28,7 @@ const TOP_SPEED: Record<TrackedType, number> = { running: 12, cycling: 35, skiin
 const JUMPS_BELIEVED = 5;
 
 /** Adds a fix, unless it is vague, out of order, no more than drift on the spot, or an impossible jump. */
-export function withFix(track: Track, fix: Fix, type: TrackedType): Track {
+function withFix(track: Track, fix: Fix, type: TrackedType): Track {
   const { anchor, points, distanceM } = track;
   // iOS marks an invalid fix with a negative accuracy.
   if (fix.accuracy === null || fix.accuracy < 0 || fix.accuracy > WORST_ACCURACY_M) return track;

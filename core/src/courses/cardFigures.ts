@@ -1,7 +1,7 @@
 /** Reads the figures of a printed scorecard as people type or paste them. */
 import { sum } from '../scoring/arithmetic';
 
-export const METRES_PER_YARD = 0.9144;
+const METRES_PER_YARD = 0.9144;
 
 /** "71.3" or "71,3". Null where it is blank, and NaN where it is not a number. */
 export function readDecimal(text: string): number | null {

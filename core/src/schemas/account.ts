@@ -39,7 +39,7 @@ export type SignIn = z.infer<typeof signIn>;
 export const session = z.object({ token: z.string(), user: me });
 export type Session = z.infer<typeof session>;
 
-export const identityProvider = z.object({
+const identityProvider = z.object({
   name: z.string().nullable(),
   clientId: z.string(),
   authorizationEndpoint: z.string(),

@@ -5,7 +5,7 @@ import { id, instant, latitude, longitude, pageQuery, text, visibility, wholeNum
 export const trackedType = z.enum(['cycling', 'running', 'skiing']);
 export type TrackedType = z.infer<typeof trackedType>;
 
-export const activityType = z.enum([...trackedType.options, 'shooting']);
+const activityType = z.enum([...trackedType.options, 'shooting']);
 export type ActivityType = z.infer<typeof activityType>;
 
 /** A GeoJSON line: longitude, then latitude. */
@@ -63,4 +63,6 @@ export const activity = activitySummary.extend({ path: activityPath.nullable().d
 export type Activity = z.infer<typeof activity>;
 
 export const activityChange = z.object({ visibility });
-export const activityQuery = pageQuery.extend({ userId: id.optional().describe("Another user's, as far as they share them") });
+export const activityQuery = pageQuery.extend({
+  userId: id.optional().describe("Another user's, as far as they share them"),
+});

@@ -45,7 +45,7 @@ function checkTee(tee: z.infer<typeof teeFields>, context: z.RefinementCtx): voi
 
 export const teeSetInput = teeFields.extend({ id }).superRefine(checkTee);
 
-export const course = z.object({
+const course = z.object({
   id,
   name: z.string(),
   town: z.string().nullable(),

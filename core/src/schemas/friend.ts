@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, pageQuery, text } from './common';
 
 /** Where the viewer stands with another user. `sent` and `received` are requests that await an answer. */
-export const relation = z.enum(['self', 'none', 'sent', 'received', 'friends']);
+const relation = z.enum(['self', 'none', 'sent', 'received', 'friends']);
 export type Relation = z.infer<typeof relation>;
 
 export const namedUser = z.object({ id, displayName: z.string() });
@@ -22,7 +22,7 @@ export const userSearch = pageQuery.extend({ q: text(0, MAX_NAME_QUERY).default(
 
 export const friendRequest = z.object({ addresseeId: id });
 
-export const friendshipStatus = z.enum(['pending', 'accepted', 'declined']);
+const friendshipStatus = z.enum(['pending', 'accepted', 'declined']);
 export type FriendshipStatus = z.infer<typeof friendshipStatus>;
 
 export const friendship = z.object({ id, requesterId: id, addresseeId: id, status: friendshipStatus });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { date, id, instant } from './common';
 import { hole } from './score';
 
-export const mediaKind = z.enum(['photo', 'video']);
+const mediaKind = z.enum(['photo', 'video']);
 export type MediaKind = z.infer<typeof mediaKind>;
 
 const CAMERA_TIME = 'Must be a local time such as 2027-05-01T08:10:00';

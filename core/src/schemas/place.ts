@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { readCoordinates } from '../places/coordinates';
 import { latitude, longitude, text } from './common';
 
-export const point = z.object({ lat: latitude, lng: longitude });
+const point = z.object({ lat: latitude, lng: longitude });
 export type Point = z.infer<typeof point>;
 
 export function checkBothOrNeither(at: { lat?: number | null; lng?: number | null }, context: z.RefinementCtx): void {
@@ -23,7 +23,7 @@ export const nearQuery = z.object({ lat: inQuery(latitude).optional(), lng: inQu
 export const credit = z.object({ text: z.string(), url: z.string() });
 export type Credit = z.infer<typeof credit>;
 
-export const place = point.extend({
+const place = point.extend({
   id: z.string(),
   kind: z.enum(['course', 'town', 'airport', 'food', 'lodging', 'other']),
   name: z.string(),

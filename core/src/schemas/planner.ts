@@ -22,7 +22,7 @@ export const plannerRequest = z
   });
 export type PlannerRequest = z.infer<typeof plannerRequest>;
 
-export const suggestion = z.object({
+const suggestion = z.object({
   type: z.enum(['meal', 'activity']),
   title: z.string(),
   notes: z.string(),

@@ -19,8 +19,7 @@ export const playerResult = z.object({
 });
 export type PlayerResult = z.infer<typeof playerResult>;
 
-export const gameResult = z.object({ sideGameId: id, summary: z.string(), points: z.record(z.string(), z.number()) });
-export type GameResult = z.infer<typeof gameResult>;
+const gameResult = z.object({ sideGameId: id, summary: z.string(), points: z.record(z.string(), z.number()) });
 
 export const roundResults = z.object({ players: z.array(playerResult), games: z.array(gameResult) });
 export type RoundResults = z.infer<typeof roundResults>;

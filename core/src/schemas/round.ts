@@ -12,7 +12,7 @@ export type RoundStatus = z.infer<typeof roundStatus>;
 export const holesPlayed = z.enum(['all', 'front', 'back']);
 export type HolesPlayed = z.infer<typeof holesPlayed>;
 
-export const roundPlayer = z.object({
+const roundPlayer = z.object({
   id,
   seat: z.int(),
   userId: id.nullable(),
@@ -27,7 +27,7 @@ export const roundPlayer = z.object({
 });
 export type RoundPlayer = z.infer<typeof roundPlayer>;
 
-export const round = z.object({
+const round = z.object({
   id,
   version: z.int().describe('Grows with every change to the round'),
   hostId: id,

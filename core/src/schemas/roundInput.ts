@@ -6,7 +6,7 @@ import { holesPlayed, roundStatus } from './round';
 import { hole } from './score';
 import { sideGame } from './sideGame';
 
-export const playerInput = z
+const playerInput = z
   .object({
     id,
     seat: wholeNumber(1, MAX_PLAYERS),

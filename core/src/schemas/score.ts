@@ -20,7 +20,7 @@ export const holeScore = z.object({
 });
 export type HoleScore = z.infer<typeof holeScore>;
 
-export const scoreWrite = z
+const scoreWrite = z
   .object({
     id,
     roundPlayerId: id,
@@ -48,12 +48,12 @@ export const wolfChoice = z.object({
 });
 export type WolfChoice = z.infer<typeof wolfChoice>;
 
-export const wolfWrite = z
+const wolfWrite = z
   .object({ id, sideGameId: id, hole, partnerId: id.nullish(), lone: z.boolean(), updatedAt: instant })
   .refine((write) => !(write.lone && write.partnerId), { path: ['partnerId'], error: 'A lone wolf has no partner' });
 export type WolfWrite = z.infer<typeof wolfWrite>;
 
-export const outcome = z.enum(['applied', 'superseded']);
+const outcome = z.enum(['applied', 'superseded']);
 export type Outcome = z.infer<typeof outcome>;
 const outcomes = z.array(z.object({ id, outcome }));
 

@@ -5,7 +5,7 @@ import { person } from './friend';
 const figure = z.number().nullable();
 
 /** The figures of a set of locked rounds. Each is null where no round qualifies for it. */
-export const figures = z.object({
+const figures = z.object({
   rounds: z.int().describe('Locked rounds with at least one score'),
   averageScore: figure.describe('Over complete 18-hole cards'),
   bestScore: figure.describe('Over complete 18-hole cards with no pick-up'),
@@ -23,10 +23,9 @@ const summary = figures.extend({
 });
 export type Summary = z.infer<typeof summary>;
 
-export const seasonSummary = summary.extend({ season: z.int() });
-export type SeasonSummary = z.infer<typeof seasonSummary>;
+const seasonSummary = summary.extend({ season: z.int() });
 
-export const handicapRecord = z.object({
+const handicapRecord = z.object({
   roundId: id,
   date,
   courseName: z.string(),
@@ -36,7 +35,7 @@ export const handicapRecord = z.object({
 });
 export type HandicapRecord = z.infer<typeof handicapRecord>;
 
-export const streaks = z.object({ currentStreak: z.int(), longestStreak: z.int() });
+const streaks = z.object({ currentStreak: z.int(), longestStreak: z.int() });
 export type Streaks = z.infer<typeof streaks>;
 
 export const myStatistics = summary.extend(streaks.shape).extend({
@@ -56,7 +55,7 @@ export const userPage = person
   .describe('Every figure comes from the rounds shared with the viewer');
 export type UserPage = z.infer<typeof userPage>;
 
-export const metric = z.enum(['average', 'best', 'rounds', 'putts', 'handicap']);
+const metric = z.enum(['average', 'best', 'rounds', 'putts', 'handicap']);
 export type Metric = z.infer<typeof metric>;
 
 /** `?season=&metric=` asks for the defaults. */

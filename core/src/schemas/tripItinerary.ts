@@ -58,14 +58,14 @@ export const dayOrder = z.object({
 });
 
 /** A side game chosen once for a tee sheet. Each group gets it with sides that fit its players. */
-export const sheetGame = gameConfig.pick({ carryover: true, useNet: true, allowance: true, presses: true }).extend({
+const sheetGame = gameConfig.pick({ carryover: true, useNet: true, allowance: true, presses: true }).extend({
   type: gameType,
   stake: wholeNumber(0, MAX_STAKE),
   singles: z.boolean().optional().describe('A four plays two singles matches, not two against two'),
 });
 export type SheetGame = z.infer<typeof sheetGame>;
 
-export const groupInput = z.object({
+const groupInput = z.object({
   id,
   memberIds: z
     .array(id)
@@ -89,7 +89,7 @@ export const teeSheetInput = z.object({
 });
 export type TeeSheetInput = z.infer<typeof teeSheetInput>;
 
-export const group = z.object({
+const group = z.object({
   id: id.describe('Also the id of its itinerary item'),
   time: z.string(),
   startAt: instant,
@@ -132,7 +132,7 @@ export const myTeeTime = z.object({
 });
 export type MyTeeTime = z.infer<typeof myTeeTime>;
 
-export const pairingMethod = z.enum(['mix', 'handicap', 'standings']);
+const pairingMethod = z.enum(['mix', 'handicap', 'standings']);
 export type PairingMethod = z.infer<typeof pairingMethod>;
 
 export const pairingRequest = z.object({

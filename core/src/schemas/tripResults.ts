@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { date, id, pageQuery } from './common';
 import { cupTeam } from './trip';
 
-export const boardMetric = z.enum(['gross', 'net']);
+const boardMetric = z.enum(['gross', 'net']);
 export type BoardMetric = z.infer<typeof boardMetric>;
 
 /** What one player did on one day, over all of its rounds. */
-export const dayScore = z.object({
+const dayScore = z.object({
   day: date,
   roundIds: z.array(id),
   holesPlayed: z.int(),
@@ -20,7 +20,7 @@ export const dayScore = z.object({
 });
 export type DayScore = z.infer<typeof dayScore>;
 
-export const tripPlayer = z.object({
+const tripPlayer = z.object({
   id: z.string().describe("The member's id, or a key for a player in a linked round who is not on the trip"),
   userId: id.nullable(),
   name: z.string(),
@@ -48,7 +48,7 @@ function forEachTeam<Value extends z.ZodType>(value: Value): z.ZodTuple<[Value, 
   return z.tuple([value, value]);
 }
 
-export const cupMatch = z.object({
+const cupMatch = z.object({
   roundId: id,
   sideGameId: id,
   day: date,
@@ -60,7 +60,7 @@ export const cupMatch = z.object({
 });
 export type CupMatch = z.infer<typeof cupMatch>;
 
-export const cup = z.object({
+const cup = z.object({
   teams: forEachTeam(
     z.object({
       name: z.string(),

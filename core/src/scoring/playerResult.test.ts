@@ -7,7 +7,7 @@ import { cardGaps } from './gaps';
 import { highlights } from './highlights';
 import { playingOrder } from './holes';
 import { shortName } from './names';
-import { playerResult, subtotal } from './playerResult';
+import { playerResult } from './playerResult';
 import { rankBy } from './ranking';
 import { strokesByHole } from './strokes';
 
@@ -92,13 +92,6 @@ test('a pick-up counts as the cap, and a holed score is capped only in adjusted 
 test('without stroke indexes the net total still takes the whole handicap', () => {
   const card = aCard([times(18, 5), times(9, 5)], { tees: [aTee({ strokeIndex: null })], seats: handicaps(12, 12) });
   expect([resultOf(card).net, resultOf(card, 1).net]).toEqual([78, 39]);
-  expect(subtotal(card, card.players[0], [1, 2], true)).toBeNull();
-});
-
-test('subtotals cover the filled holes among those asked for', () => {
-  const card = aCard([[5, null, 4]], { seats: handicaps(2) });
-  const of = (holes, net) => subtotal(card, card.players[0], holes, net);
-  expect([of([1, 2, 3], false), of([1, 2, 3], true), of([10], false)]).toEqual([9, 8, null]);
 });
 
 test('putts are totalled only when every hole has them', () => {

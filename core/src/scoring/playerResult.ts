@@ -84,10 +84,3 @@ export function playerResult(card: ScoredCard, player: RoundPlayer): PlayerResul
     byPar: tallyByPar(played),
   };
 }
-
-/** The total over some holes, such as Out or In. Null when none is filled, or a net figure cannot be known. */
-export function subtotal(card: ScoredCard, player: RoundPlayer, holes: number[], net: boolean): number | null {
-  const played = playedHoles(card, player).filter(({ hole }) => holes.includes(hole));
-  if (played.length === 0 || (net && played.some(({ received }) => received === null))) return null;
-  return sum(played.map(({ gross, received }) => gross - (net ? (received ?? 0) : 0)));
-}

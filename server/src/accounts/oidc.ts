@@ -23,7 +23,7 @@ const discoveryDocument = z.object({
 });
 type Discovered = z.infer<typeof discoveryDocument> & { keys: JWTVerifyGetKey };
 
-export interface OpenIdProvider {
+interface OpenIdProvider {
   describe: () => Promise<IdentityProvider>;
   /** Trades a code for its ID token. The server does this, so that a client secret never reaches a phone. */
   redeem: (grant: CodeGrant) => Promise<string>;

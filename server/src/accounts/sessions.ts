@@ -7,7 +7,7 @@ import { HttpError } from '../http/errors';
 import { sessions } from './tables';
 
 /** A session ends after this long unused. Use renews it, at most once a day. */
-export const SESSION_DAYS = 90;
+const SESSION_DAYS = 90;
 const daysAhead = (days: number): SQL => sql.raw(`now() + interval '${days} days'`);
 
 const digest = (token: string): string => hash('sha256', token);

@@ -11,7 +11,7 @@ import { bearerToken, createSession, revokeSession } from './sessions';
 import { endStandInSessions, standInIdentity } from './standIn';
 import { sessions, users } from './tables';
 
-export const SIGN_INS_PER_MINUTE = 300;
+const SIGN_INS_PER_MINUTE = 300;
 
 export const signInRoutes: FastifyPluginAsyncZod = async (app) => {
   const provider = app.config.OIDC_ISSUER ? (await import('./oidc')).openIdProvider(app.config, app.log) : null;

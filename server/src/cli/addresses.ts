@@ -3,7 +3,7 @@ import { networkInterfaces } from 'node:os';
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
 
 /** This machine's addresses on its networks. Home routers' come first, ahead of VPNs' and containers'. */
-export function networkAddresses(): string[] {
+function networkAddresses(): string[] {
   const addresses = Object.values(networkInterfaces())
     .flatMap((entries) => entries ?? [])
     .filter(({ family, internal }) => family === 'IPv4' && !internal)

@@ -45,7 +45,7 @@ function entryOf({ id, name, town, nearestTown, region, country, lat, lng }: Row
   };
 }
 
-export interface Catalogue {
+interface Catalogue {
   /** In name order. */
   entries: CourseEntry[];
   shortlist: Shortlist<CourseEntry>;

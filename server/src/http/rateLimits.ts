@@ -5,7 +5,7 @@ import { HttpError } from './errors';
 /** Shared by every route that states no limit of its own. */
 export const REQUESTS_PER_MINUTE = 1200;
 /** Callers with no session are counted by address, and a whole clubhouse shares one. */
-export const REQUESTS_PER_MINUTE_BY_ADDRESS = 12_000;
+const REQUESTS_PER_MINUTE_BY_ADDRESS = 12_000;
 const CALLERS_REMEMBERED = 50_000;
 
 /**

@@ -6,7 +6,7 @@ import { openFolderStore } from './folderStore';
 import { openS3Store } from './s3Store';
 import type { MediaStore } from './storeTypes';
 
-export interface MediaStorage {
+interface MediaStorage {
   store: MediaStore;
   /** Holds uploads while they arrive and are checked. */
   incomingFolder: string;

@@ -16,7 +16,7 @@ import { mediaStorage } from './store';
 import { media } from './tables';
 
 /** The app sends one at a time. */
-export const UPLOADS_AT_ONCE = 24;
+const UPLOADS_AT_ONCE = 24;
 const UPLOADS_PER_MINUTE = 600;
 /** A phone that has lost its signal leaves its connection open and silent. */
 const SILENCE_MS = 5 * 60_000;

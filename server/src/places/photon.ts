@@ -39,7 +39,7 @@ const feature = z.object({
 /** One feature in another shape is dropped, and does not spoil the rest. */
 const photonReply = z.object({ features: z.array(feature.nullable().catch(null)) });
 
-export interface PhotonPlace extends Place {
+interface PhotonPlace extends Place {
   /** OpenStreetMap's word for what it is, such as "restaurant" or "museum". */
   category: string | undefined;
 }

@@ -22,7 +22,7 @@ const GOLF_TOWNS = new Set(
 
 type Entry = (CourseEntry | ((Town | Airport) & Searchable)) & Point;
 
-export function placeOf(entry: Omit<CourseEntry & Point, keyof Searchable> | Town | Airport): Place {
+function placeOf(entry: Omit<CourseEntry & Point, keyof Searchable> | Town | Airport): Place {
   const { name, lat, lng, country } = entry;
   const described = (...parts: (string | null)[]): string =>
     [...parts, countryName(country)].filter(Boolean).join(', ');

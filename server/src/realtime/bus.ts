@@ -4,7 +4,7 @@ import type { Config } from '../config';
 /** An event for some users' sockets, or an order to close them. */
 export type BusMessage = { userIds: string[]; event: RealtimeEvent } | { userIds: string[]; close: true };
 
-export interface BusListener {
+interface BusListener {
   onMessage: (message: BusMessage) => void;
   /** Messages may have been missed, so every phone must catch up. */
   onGap: () => void;
@@ -13,7 +13,7 @@ export interface BusListener {
 }
 
 /** Carries messages to the other servers on the same database. */
-export interface Bus {
+interface Bus {
   send: (message: BusMessage) => void;
   close: () => Promise<void>;
 }

@@ -4,7 +4,7 @@ import type { Config } from '../config';
 import { openBus, type BusMessage } from './bus';
 
 /** A client this far behind is dropped. It reconnects and catches up over REST. */
-export const MAX_BUFFERED_BYTES = 1024 * 1024;
+const MAX_BUFFERED_BYTES = 1024 * 1024;
 const SERVICE_RESTART_CLOSE = 1012;
 
 export interface Hub {

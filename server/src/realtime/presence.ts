@@ -8,7 +8,7 @@ import { connections, servers } from './tables';
 const FLUSH_MS = 500;
 const HEARTBEAT_MS = 10_000;
 
-export interface Presence {
+interface Presence {
   connected: boolean;
   /** When the user's last socket closed, in epoch milliseconds. */
   lastSeen: number;

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import WebSocket from 'ws';
 
-export interface Reply {
+interface Reply {
   status: number;
   body: any;
   headers: Headers;

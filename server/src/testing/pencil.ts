@@ -4,13 +4,13 @@
  */
 import { PARS, STROKE_INDEX } from './rounds';
 
-export interface PencilPlayer {
+interface PencilPlayer {
   name: string;
   index: number;
   team: 0 | 1;
 }
 
-export type PencilGroup = (PencilPlayer & { card: number[] })[];
+type PencilGroup = (PencilPlayer & { card: number[] })[];
 
 const HOLES = PARS.map((_, hole) => hole);
 const total = (figures: number[]) => figures.reduce((sum, figure) => sum + figure, 0);

@@ -26,7 +26,7 @@ export async function startTrip(organiser: Golfer, members: (Golfer | string)[] 
   return { id, path, joinToken: joinToken as string, ids, organiser };
 }
 
-export type TestTrip = Awaited<ReturnType<typeof startTrip>>;
+type TestTrip = Awaited<ReturnType<typeof startTrip>>;
 
 /** A tee sheet that can be saved again with other groups, which are lists of names. */
 export function teeSheetOn(trip: TestTrip, course: { courseId: string; teeSetId: string }, fields = {}) {

@@ -70,7 +70,7 @@ function essentials({ date, teeSetId, tees, holes, players, sideGames: games }: 
 }
 
 /** Takes players out of a draft or changes it. With nobody left the round stays, in case a phone is scoring on it. */
-export async function rewriteDraft({ tx, trip, changedRoundIds }: TripEdit, draft: Round, setup: Setup): Promise<void> {
+async function rewriteDraft({ tx, trip, changedRoundIds }: TripEdit, draft: Round, setup: Setup): Promise<void> {
   if (isDeepStrictEqual(essentials(setupOf(draft)), essentials(setup))) return;
   changedRoundIds.add(draft.id);
   if (draft.players.some(({ id }) => !setup.players.some((player) => player.id === id))) {

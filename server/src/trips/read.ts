@@ -80,7 +80,7 @@ export async function listTrips(
   return { items, nextCursor: page.nextCursor };
 }
 
-export async function readSheets(db: Db, tripId: string, stops: Stop[], members: Member[]): Promise<TeeSheet[]> {
+async function readSheets(db: Db, tripId: string, stops: Stop[], members: Member[]): Promise<TeeSheet[]> {
   const joined = new Set(members.filter(hasJoined).map((member) => member.id));
   const sheets = await db
     .select()

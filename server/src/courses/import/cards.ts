@@ -58,7 +58,7 @@ function completed(card: CardRecord): CardRecord {
   };
 }
 
-export interface CourseCards {
+interface CourseCards {
   tees: Tee[];
   /** What is known of a course that has no whole card. */
   knownPars: HoleFigures | null;

@@ -15,7 +15,7 @@ export interface CardRecord {
 
 /** The sources, the most trusted for a course's name first. */
 export const SOURCES = ['starter', 'opengolfapi', 'openstreetmap', 'file'] as const;
-export type Source = (typeof SOURCES)[number];
+type Source = (typeof SOURCES)[number];
 
 /** What one source says of one course. */
 export interface CourseRecord {

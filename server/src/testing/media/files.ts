@@ -12,8 +12,7 @@ export const LATITUDE = '56.3433';
  * Two seconds of test card and tone, 96 × 64, each tagged with a location. The MOV is as an iPhone's: held upright,
  * its index first, and with the location in a timed metadata track too.
  */
-export const videoPath = (extension: 'mov' | 'mp4' | 'webm') =>
-  join(import.meta.dirname, `fixtures/swing.${extension}`);
+const videoPath = (extension: 'mov' | 'mp4' | 'webm') => join(import.meta.dirname, `fixtures/swing.${extension}`);
 export const video = (extension: 'mov' | 'mp4' | 'webm') => readFileSync(videoPath(extension));
 
 /** Red on the left and blue on the right, which shows where it has been turned to. */
