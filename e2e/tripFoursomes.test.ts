@@ -43,7 +43,7 @@ test('balancing by handicap evens out the groups, and a player can be given anot
 
   await button(page, 'Edit course, times and games').click();
   await button(page, /^Players on another tee/).click();
-  await page.getByRole('radiogroup', { name: 'Hal' }).getByRole('radio', { name: /^Red/ }).click();
+  await page.getByRole('group', { name: 'Hal' }).getByRole('radio', { name: /^Red/ }).click();
   await look(page, 'member-tees');
   await button(page, 'Done').click();
   await button(page, 'Save round').click();

@@ -1,14 +1,15 @@
 import type { MediaItem } from '@golf/core/schemas/media';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { albumKey, albumPath } from '@/services/photos/mediaQueries';
 import { inAlbumOrder, pendingShotOf, shotOf, type Shot } from '@/services/photos/shots';
 import { useSync } from '@/stores/sync';
 import { useUploads, type Album, type Upload } from '@/stores/uploads';
+import { useMorePages } from './useMorePages';
 import { usePagedQuery } from './usePagedQuery';
 
-export interface AlbumView {
+interface AlbumView {
   /** What has loaded, with this device's unsent media in its place. */
   shots: Shot[];
   query: UseInfiniteQueryResult<MediaItem[]>;
@@ -29,14 +30,6 @@ export function usePendingShots(album?: Album): Shot[] {
   return useMemo(() => uploads.map((upload) => pendingShotOf(upload, uris)), [uploads, uris]);
 }
 
-/** Loads an album's next page for as long as `wanted`. */
-export function useMorePages({ query }: AlbumView, wanted: boolean): void {
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (wanted && hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [wanted, hasNextPage, isFetching, isError, fetchNextPage]);
-}
-
 /** A round's media is read whole. A trip's may run to thousands, so its screens ask for more as they need it. */
 export function useAlbum(album: Album): AlbumView {
   const query = usePagedQuery<MediaItem>(albumKey(album), albumPath(album), { offline: true });
@@ -47,7 +40,6 @@ export function useAlbum(album: Album): AlbumView {
     const byId = new Map([...pending, ...(data ?? []).map(shotOf)].map((shot) => [shot.id, shot]));
     return inAlbumOrder([...byId.values()], ofRound);
   }, [data, pending, ofRound]);
-  const view = { shots, query };
-  useMorePages(view, ofRound);
-  return view;
+  useMorePages(query, ofRound);
+  return { shots, query };
 }

@@ -54,7 +54,7 @@ export default function TripGallery({ tripId }: TripGalleryProps): ReactElement 
       tabIndex={0}
       data={rows}
       renderItem={renderRow}
-      initialNumToRender={7}
+      initialNumToRender={5}
       windowSize={2}
       onEndReached={loadMore}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}

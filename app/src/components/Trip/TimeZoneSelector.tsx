@@ -1,4 +1,5 @@
 import type { Point } from '@golf/core/schemas/place';
+import { tripClock } from '@golf/core/trips/localTime';
 import { useState, type ReactElement } from 'react';
 import Field from '@/components/common/Field';
 import ListRow from '@/components/common/ListRow';
@@ -8,7 +9,6 @@ import QueryView from '@/components/common/QueryView';
 import Sheet from '@/components/common/Sheet';
 import TextField from '@/components/common/TextField';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { tripClock } from '@golf/core/trips/localTime';
 import { zoneCity } from '@/utils/tripText';
 
 interface TimeZoneSelectorProps {

@@ -4,7 +4,7 @@ import { counted } from '@golf/core/scoring/format';
 import { MAX_TRIP_DAYS } from '@golf/core/trips/limits';
 import { dayAfter, daysBetween } from '@golf/core/trips/localTime';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import CheckRow from '@/components/common/CheckRow';
 import DateField from '@/components/common/DateField';
 import Field from '@/components/common/Field';
@@ -16,9 +16,9 @@ import { useForm } from '@/hooks/useForm';
 import { changeTrip, createTrip } from '@/services/api/tripChanges';
 import { pointOf } from '@/services/directions';
 import { useMe } from '@/stores/session';
-import { shared } from '@/styles/shared';
 import { today } from '@/utils/dates';
 import { newId } from '@/utils/newId';
+import { fields } from './fieldStyles';
 import TimeZoneSelector from './TimeZoneSelector';
 
 interface TripFormProps {
@@ -97,12 +97,12 @@ export default function TripForm({ trip, onSaved }: TripFormProps): ReactElement
         error={!point && (form.errors.locationName || form.errors.lat) ? 'Choose where the trip is' : undefined}
         onChange={(chosen) => form.set({ place: chosen, timeZone: null })}
       />
-      <View style={[shared.wrap, styles.dates]}>
+      <View style={fields.line}>
         <DateField
           label="First day"
           value={startDate}
           error={form.errors.startDate}
-          style={styles.date}
+          style={fields.half}
           onChange={changeStart}
         />
         <DateField
@@ -111,7 +111,7 @@ export default function TripForm({ trip, onSaved }: TripFormProps): ReactElement
           min={startDate}
           error={form.errors.endDate}
           hint={days > 0 ? counted(days, 'day') : undefined}
-          style={styles.date}
+          style={fields.half}
           onChange={(day) => form.set({ endDate: day })}
         />
       </View>
@@ -141,8 +141,3 @@ export default function TripForm({ trip, onSaved }: TripFormProps): ReactElement
     </FormLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  dates: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: 150 },
-});

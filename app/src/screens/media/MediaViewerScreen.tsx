@@ -3,7 +3,8 @@ import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import QueryView from '@/components/common/QueryView';
 import ShotViewer, { type ShotViewerProps } from '@/components/Media/ShotViewer';
-import { useAlbum, useMorePages, usePendingShots } from '@/hooks/useAlbum';
+import { useAlbum, usePendingShots } from '@/hooks/useAlbum';
+import { useMorePages } from '@/hooks/useMorePages';
 import type { ScreenProps } from '@/navigation/types';
 import type { Album } from '@/stores/uploads';
 
@@ -15,10 +16,9 @@ const LOOK_AHEAD = 5;
 const notFound = <EmptyState icon="image-off-outline" title="Not found" message="It may have been deleted." />;
 
 function AlbumViewer({ album, ...shown }: Shown & { album: Album }): ReactElement {
-  const view = useAlbum(album);
-  const { shots, query } = view;
+  const { shots, query } = useAlbum(album);
   const index = shots.findIndex(({ id }) => id === shown.mediaId);
-  useMorePages(view, index < 0 || index >= shots.length - LOOK_AHEAD);
+  useMorePages(query, index < 0 || index >= shots.length - LOOK_AHEAD);
   return (
     <ShotViewer shots={shots} more={query.hasNextPage} {...shown}>
       <QueryView query={query}>{() => (query.isFetching ? <Loading /> : notFound)}</QueryView>

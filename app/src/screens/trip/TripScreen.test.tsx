@@ -1,10 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { queryClient } from '@/services/api/queryClient';
+import { tripKeys } from '@/services/api/trips';
 import { answerApi } from '@/testing/api';
 import { renderScreen } from '@/testing/render';
 import { fifeWeek, fifeWeekResults, uuid } from '@/testing/trip';
+import { ana } from '@/testing/user';
 import DayOrderScreen from './DayOrderScreen';
 import FoursomesScreen from './FoursomesScreen';
+import LinkRoundScreen from './LinkRoundScreen';
 import TripScreen from './TripScreen';
 
 const tripId = fifeWeek.id;
@@ -75,4 +79,24 @@ test('an arrow moves an item within its day', async () => {
   await waitFor(() =>
     expect(requests.find(({ route }) => route === save)?.body).toEqual({ itemIds: [uuid(21), uuid(20)] }),
   );
+});
+
+test('a round to link is found behind pages of rounds that others hosted', async () => {
+  const round = { tripId: null, courseName: 'Gorse Hollow', date: '2026-06-01', players: [] };
+  const pages = ['ben', 'ben', 'ben', ana.id].map((hostId, at) => ({
+    items: [{ ...round, id: uuid(50 + at), hostId }],
+    nextCursor: hostId === ana.id ? null : `after ${at}`,
+  }));
+  serveTrip({ 'GET /rounds': () => pages.shift() });
+  renderScreen(LinkRoundScreen, { tripId });
+  expect(await screen.findByRole('button', { name: /^Link Gorse Hollow/ })).toBeOnTheScreen();
+});
+
+test('a member who is looking at the cup when it is ended goes back to the leaderboard', async () => {
+  const trip = { ...fifeWeek, access: 'member' };
+  serveTrip({ [`GET ${path}`]: { ...trip, cupTeamNames: ['Blues', 'Reds'] } });
+  renderScreen(TripScreen, { tripId, tab: 'rounds' });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Cup' }));
+  act(() => void queryClient.setQueryData(tripKeys.trip(tripId), trip));
+  expect(await screen.findByRole('tab', { name: 'Leaderboard', selected: true })).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ import { addUpload } from './uploadList';
 /** Android's camera takes a photo or a video, but not whichever the user turns to. */
 export type MediaSource = 'photo' | 'video' | 'library';
 
-export type PickOutcome = { status: 'denied' | 'cancelled' } | { status: 'picked'; added: number; refusals: string[] };
+type PickOutcome = { status: 'denied' | 'cancelled' } | { status: 'picked'; added: number; refusals: string[] };
 
 const MOST_AT_ONCE = 50;
 const UNDER_WAY_KEY = 'pickUnderWay';

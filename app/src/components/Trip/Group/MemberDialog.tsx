@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import Field from '@/components/common/Field';
+import FormDialog from '@/components/common/FormDialog';
 import IconAction from '@/components/common/IconAction';
 import ListRow from '@/components/common/ListRow';
 import TextField from '@/components/common/TextField';
-import FormDialog from '@/components/common/FormDialog';
 import { useForm } from '@/hooks/useForm';
 import { changeMember, changeTrip, removeMember, undoClaim } from '@/services/api/tripChanges';
 import { shared } from '@/styles/shared';
@@ -74,8 +74,12 @@ export default function MemberDialog({ trip, member, onDismiss }: MemberDialogPr
           </View>
         </Field>
       )}
-      {adjustment !== 0 && (
-        <TextField label="Reason for the adjustment" placeholder="Late on the tee" {...form.text('adjustmentReason')} />
+      {!invited && (
+        <TextField
+          label="Reason for the adjustment"
+          placeholder="Such as: late on the tee"
+          {...form.text('adjustmentReason')}
+        />
       )}
       {id !== trip.myMemberId && (
         <View>

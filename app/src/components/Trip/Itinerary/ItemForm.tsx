@@ -4,7 +4,7 @@ import { SPARE_DAYS } from '@golf/core/trips/limits';
 import { dayAfter } from '@golf/core/trips/localTime';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import DateField from '@/components/common/DateField';
 import FormLayout from '@/components/common/FormLayout';
@@ -19,11 +19,11 @@ import type { ItemStart } from '@/navigation/routes/trip';
 import { deleteItem, saveItem } from '@/services/api/tripChanges';
 import { pointOf } from '@/services/directions';
 import { showToast } from '@/services/toast';
-import { shared } from '@/styles/shared';
 import { formatDay } from '@/utils/dates';
 import { newId } from '@/utils/newId';
 import { ITEM_TYPES, openingDay } from '@/utils/tripPlan';
 import { zoneCity } from '@/utils/tripText';
+import { fields } from '../fieldStyles';
 import DrivePreview from './DrivePreview';
 
 interface ItemFormProps {
@@ -86,14 +86,14 @@ export default function ItemForm({ trip, item, start }: ItemFormProps): ReactEle
         </Notice>
       )}
       <TextField label="Title" placeholder={ITEM_TYPES[type].example} {...form.text('title')} />
-      <View style={[shared.wrap, styles.when]}>
+      <View style={fields.line}>
         <DateField
           label="Day"
           value={day}
           min={dayAfter(trip.startDate, -SPARE_DAYS)}
           max={dayAfter(trip.endDate, SPARE_DAYS)}
           error={form.errors.day}
-          style={styles.half}
+          style={fields.half}
           onChange={(chosen) => form.set({ day: chosen })}
         />
         <TimeField
@@ -101,7 +101,7 @@ export default function ItemForm({ trip, item, start }: ItemFormProps): ReactEle
           value={time}
           hint={`${zoneCity(trip.timeZone)} time`}
           error={form.errors.time}
-          style={styles.half}
+          style={fields.half}
           onChange={(chosen) => {
             setTimeChosen(true);
             form.set({ time: chosen });
@@ -135,8 +135,3 @@ export default function ItemForm({ trip, item, start }: ItemFormProps): ReactEle
     </FormLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  when: { alignItems: 'flex-start' },
-  half: { flexGrow: 1, flexBasis: 150 },
-});

@@ -1,11 +1,11 @@
 import type { GroupInput } from '@golf/core/schemas/tripItinerary';
 import { slotTime } from '@golf/core/trips/localTime';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import CheckRow from '@/components/common/CheckRow';
 import TimeField from '@/components/common/TimeField';
-import { shared } from '@/styles/shared';
 import Fact from '../Fact';
+import { fields } from '../fieldStyles';
 
 interface GroupTimesProps {
   firstTime: string;
@@ -38,14 +38,14 @@ export default function GroupTimes({
       )}
       {groups.length > 1 && <CheckRow label="Give each group its own time" checked={uneven} onChange={toggle} />}
       {uneven && (
-        <View style={shared.wrap}>
+        <View style={fields.line}>
           {groups.map((group, at) => (
             <TimeField
               key={group.id}
               label={`Group ${at + 1}`}
               value={timeOf(group, at)}
               error={errors[`groups.${at}.time`]}
-              style={styles.time}
+              style={fields.half}
               onChange={(time) => onChange(groups.map((other) => (other === group ? { ...group, time } : other)))}
             />
           ))}
@@ -54,5 +54,3 @@ export default function GroupTimes({
     </>
   );
 }
-
-const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 150 } });

@@ -2,6 +2,7 @@ import type { CourseDetail } from '@golf/core/schemas/course';
 import type { TripMember } from '@golf/core/schemas/trip';
 import { counted } from '@golf/core/scoring/format';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import ListRow from '@/components/common/ListRow';
 import PillButton from '@/components/common/PillButton';
 import Sheet from '@/components/common/Sheet';
@@ -41,17 +42,17 @@ export default function MemberTees({ course, players, teeSetId, value, onChange 
         footer={<PillButton label="Done" onPress={close} />}
         onDismiss={close}
       >
-        {open &&
-          players.map(({ id, name }) => (
+        {players.map(({ id, name }) => (
+          <View key={id} role="group" aria-label={name}>
             <TeeSelector
-              key={id}
               readOnly
               label={name}
               course={course}
               value={value[id] ?? teeSetId}
               onChange={(tee) => choose(id, tee.id)}
             />
-          ))}
+          </View>
+        ))}
       </Sheet>
     </>
   );

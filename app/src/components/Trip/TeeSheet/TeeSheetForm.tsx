@@ -4,7 +4,7 @@ import type { TeeSheet } from '@golf/core/schemas/tripItinerary';
 import { listed } from '@golf/core/scoring/format';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import DateField from '@/components/common/DateField';
 import FormLayout from '@/components/common/FormLayout';
@@ -20,9 +20,9 @@ import { useCourse } from '@/hooks/useCourse';
 import { useTeeSheetForm } from '@/hooks/useTeeSheetForm';
 import { goBack } from '@/navigation/navigationRef';
 import { deleteTeeSheet } from '@/services/api/tripChanges';
-import { shared } from '@/styles/shared';
 import { HOLE_CHOICES, playersOf, roundName } from '@/utils/tripPlan';
 import { zoneCity } from '@/utils/tripText';
+import { fields } from '../fieldStyles';
 import GroupTimes from './GroupTimes';
 import MemberTees from './MemberTees';
 import SheetGames from './SheetGames';
@@ -99,13 +99,13 @@ export default function TeeSheetForm({ trip, sheet, day }: TeeSheetFormProps): R
 
       <SectionTitle>Tee times</SectionTitle>
       <DateField label="Day" value={values.day} error={errors.day} onChange={(chosen) => set({ day: chosen })} />
-      <View style={[shared.wrap, styles.times]}>
+      <View style={fields.line}>
         <TimeField
           label="First tee time"
           value={values.firstTime}
           hint={`${zoneCity(trip.timeZone)} time`}
           error={errors.firstTime}
-          style={styles.first}
+          style={fields.half}
           onChange={(firstTime) => set({ firstTime })}
         />
         <NumberStepper
@@ -146,5 +146,3 @@ export default function TeeSheetForm({ trip, sheet, day }: TeeSheetFormProps): R
     </FormLayout>
   );
 }
-
-const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, first: { flexGrow: 1, flexBasis: 150 } });
