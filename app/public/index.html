@@ -48,6 +48,9 @@
       #root {
         display: flex;
       }
+      [data-card-button]:enabled:active {
+        background-image: linear-gradient(#8885, #8885);
+      }
       #door {
         position: fixed;
         inset: 0;

@@ -12,6 +12,11 @@ export function mayWriteFor(round: Hosts, seat: Pick<RoundPlayer, 'userId'>, use
   return seat.userId === userId || keepsScore(round, userId);
 }
 
+/** Whether the viewer plays in the round or is on its trip, and so may add photos and read a cell's history. */
+export function takesPart({ myVisibility, tripId }: Pick<Round, 'myVisibility' | 'tripId'>): boolean {
+  return myVisibility !== null || tripId !== null;
+}
+
 /** The hosts once the role has moved to `userId`. */
 export function withHost(round: Hosts, userId: string): Hosts {
   const earlier = new Set([...round.formerHostIds, round.hostId]);

@@ -12,15 +12,12 @@ import { useQueued } from '@/hooks/useRound';
 import { api } from '@/services/api/client';
 import { describeValue, nameIn, type CellValue } from '@/services/rounds/cardWrites';
 import { cellAt } from '@/stores/pad';
+import { formatInstant } from '@/utils/dates';
 
 interface CellHistoryDialogProps {
   round: Round;
   place: CellPlace;
   onDismiss: () => void;
-}
-
-function when(instant: string): string {
-  return new Date(instant).toLocaleString(undefined, { weekday: 'short', hour: 'numeric', minute: '2-digit' });
 }
 
 const line = (author: string, value: CellValue): string => `${author}: ${describeValue(value)}`;
@@ -52,7 +49,7 @@ export default function CellHistoryDialog({ round, place, onDismiss }: CellHisto
                 key={entry.id}
                 title={line(entry.authorName, entry)}
                 detail={
-                  when(entry.updatedAt) + (entry.outcome === 'superseded' ? ' · arrived after a later change' : '')
+                  formatInstant(entry.updatedAt) + (entry.outcome === 'superseded' ? ' · arrived after a later change' : '')
                 }
               />
             ))}

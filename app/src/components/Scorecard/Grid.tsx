@@ -1,14 +1,13 @@
-import type { CellPlace } from '@golf/core/rounds/nextCell';
 import type { Round } from '@golf/core/schemas/round';
 import type { HoleBests } from '@golf/core/schemas/score';
-import { teeOf } from '@golf/core/scoring/holes';
+import { holeNumbers, parOn, parOver, teeOf } from '@golf/core/scoring/holes';
 import { Fragment, memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useFramed } from '@/hooks/useFramed';
-import { useStable } from '@/hooks/useStable';
+import type { Pad } from '@/stores/pad';
 import { FRAME_WIDTH, shared } from '@/styles/shared';
 import { useAppTheme } from '@/theme';
-import { cardModel } from './cardModel';
+import { cardSelector } from './cardModel';
 import { LABELS_WIDTH, ROOMY_COLUMN, ROW_HEIGHT } from './gridStyles';
 import HoleRow from './HoleRow';
 import NamesRow from './NamesRow';
@@ -19,15 +18,17 @@ interface GridProps {
   round: Round;
   userId: string;
   bests: HoleBests | undefined;
-  cursor: CellPlace | null;
+  pad: Pad;
+  padOpen: boolean;
   nextHole: number | null;
-  onChoose: (place: CellPlace) => void;
 }
 
-/** The card: holes as rows and players as columns, between pinned names and totals. */
-function Grid({ round, userId, bests, cursor, nextHole, onChoose }: GridProps): ReactElement {
+const NINES = ['Out', 'In'];
+
+/** The card: holes as rows and players as columns, between pinned names and totals. Each row reads its own scores. */
+function Grid({ round, userId, bests, pad, padOpen, nextHole }: GridProps): ReactElement {
   const { colors } = useAppTheme();
-  const { players } = round;
+  const { id, players } = round;
   const window = useWindowDimensions();
   const columnWidth = ((useFramed() ? FRAME_WIDTH : window.width) - LABELS_WIDTH) / players.length;
   const roomy = columnWidth >= ROOMY_COLUMN;
@@ -36,23 +37,32 @@ function Grid({ round, userId, bests, cursor, nextHole, onChoose }: GridProps): 
   const hasNet = players.some((player) => player.courseHandicap !== null && teeOf(round, player).strokeIndex);
   const switchNet = useCallback(() => setWantsNet((wanted) => !wanted), []);
   const net = hasNet && wantsNet;
-  const view = useMemo(() => ({ userId, net, bests }), [userId, net, bests]);
-  const model = useStable(useMemo(() => cardModel(round, view), [round, view]));
-  const names = useMemo(() => players.map(({ name }) => name), [players]);
+  const card = useMemo(() => cardSelector(id, { userId, net, bests }), [id, userId, net, bests]);
+
+  const tee = teeOf(round, round);
+  const holes = holeNumbers(round);
+  const nines = (holes.length === 18 ? NINES : []).map((name, at) => ({
+    name,
+    at,
+    lastHole: 9 * (at + 1),
+    par: parOver(tee, holes.slice(9 * at, 9 * (at + 1))),
+  }));
 
   const scroller = useRef<ScrollView>(null);
   const [viewHeight, setViewHeight] = useState(0);
-  const minHeight = cursor ? ROW_HEIGHT.padOpen : ROW_HEIGHT.padClosed;
-  const position = model.holes.findIndex(({ hole }) => hole === nextHole);
+  // A height that is given, not flexed, spares the layout of every other row when one changes.
+  const share = (viewHeight - nines.length * NINE_ROW_HEIGHT) / holes.length;
+  const rowHeight = Math.min(ROW_HEIGHT.most, Math.max(share, padOpen ? ROW_HEIGHT.leastWithPad : ROW_HEIGHT.least));
+  const position = holes.indexOf(nextHole ?? 0);
   useEffect(() => {
     if (position < 0) return;
-    const middle = (position + 0.5) * minHeight + (position >= 9 ? NINE_ROW_HEIGHT : 0);
+    const middle = (position + 0.5) * rowHeight + (position >= 9 ? NINE_ROW_HEIGHT : 0);
     // After the paint, as scrolling makes a browser lay the page out at once. The holes just played stay in view.
     const timer = setTimeout(() =>
       scroller.current?.scrollTo({ y: Math.max(0, middle - viewHeight * 0.6), animated: false }),
     );
     return () => clearTimeout(timer);
-  }, [position, minHeight, viewHeight]);
+  }, [position, rowHeight, viewHeight]);
 
   return (
     <View style={[shared.fill, { backgroundColor: colors.surface }]}>
@@ -61,31 +71,30 @@ function Grid({ round, userId, bests, cursor, nextHole, onChoose }: GridProps): 
         ref={scroller}
         tabIndex={0}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.holes}
         onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
       >
-        {model.holes.map((row) => {
-          const nine = model.nines.find(({ lastHole }) => lastHole === row.hole);
+        {holes.map((hole) => {
+          const nine = nines.find(({ lastHole }) => lastHole === hole);
           return (
-            <Fragment key={row.hole}>
+            <Fragment key={hole}>
               <HoleRow
-                row={row}
-                names={names}
-                chosenId={cursor?.hole === row.hole ? cursor.roundPlayerId : null}
-                outlined={row.hole === nextHole}
-                minHeight={minHeight}
+                card={card}
+                pad={pad}
+                hole={hole}
+                par={parOn(tee, hole)}
+                outlined={hole === nextHole}
+                height={rowHeight}
                 roomy={roomy}
-                onChoose={onChoose}
               />
-              {nine && <NineRow nine={nine} />}
+              {nine && <NineRow card={card} at={nine.at} name={nine.name} par={nine.par} />}
             </Fragment>
           );
         })}
       </ScrollView>
       <TotalsRows
-        model={model}
-        names={names}
-        teeName={`${teeOf(round, round).name} tees`}
+        card={card}
+        pars={[...nines.map(({ par }) => par), parOver(tee, holes)].join(' · ')}
+        teeName={`${tee.name} tees`}
         roomy={roomy}
         net={net}
         onSwitch={hasNet ? switchNet : undefined}
@@ -95,5 +104,3 @@ function Grid({ round, userId, bests, cursor, nextHole, onChoose }: GridProps): 
 }
 
 export default memo(Grid);
-
-const styles = StyleSheet.create({ holes: { flexGrow: 1 } });

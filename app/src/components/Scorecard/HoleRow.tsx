@@ -1,49 +1,57 @@
-import type { CellPlace } from '@golf/core/rounds/nextCell';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Pad } from '@/stores/pad';
+import { useSync } from '@/stores/sync';
 import { useAppTheme } from '@/theme';
-import type { CardModel } from './cardModel';
+import type { CardSelector } from './cardModel';
 import { grid, GRID_TEXT } from './gridStyles';
 import ScoreCell from './ScoreCell';
 
 interface HoleRowProps {
-  row: CardModel['holes'][number];
-  names: string[];
-  /** The seat whose cell on this hole is chosen. */
-  chosenId: string | null;
+  card: CardSelector;
+  pad: Pad;
+  hole: number;
+  par: number;
   outlined: boolean;
-  minHeight: number;
+  height: number;
   roomy: boolean;
-  onChoose: (place: CellPlace) => void;
 }
 
-function HoleRow({ row, names, chosenId, outlined, minHeight, roomy, onChoose }: HoleRowProps): ReactElement {
+function HoleRow({ card, pad, hole, par, outlined, height, roomy }: HoleRowProps): ReactElement {
   const { colors } = useAppTheme();
-  return (
-    <View style={[grid.holeRow, { minHeight, borderColor: colors.outlineVariant }]}>
+  const cells = useSync((state) => card(state).holes[hole]);
+  const chosenId = useStore(pad.store, ({ cursor }) => (cursor?.hole === hole ? cursor.roundPlayerId : null));
+  const labels = useMemo(
+    () => (
       <View style={[grid.row, { backgroundColor: colors.cardBand }]}>
         <Text
           {...GRID_TEXT}
-          aria-label={`Hole ${row.hole}`}
+          aria-label={`Hole ${hole}`}
           role="heading"
           aria-level={2}
           style={[grid.hole, { color: colors.onSurface }]}
         >
-          {row.hole}
+          {hole}
         </Text>
         <Text {...GRID_TEXT} style={[grid.par, { color: colors.onSurfaceVariant }]}>
-          {row.par}
+          {par}
         </Text>
       </View>
-      {row.cells.map((cell, seat) => (
+    ),
+    [hole, par, colors],
+  );
+  return (
+    <View style={[grid.holeRow, outlined && styles.outlined, { height, borderColor: colors.outlineVariant }]}>
+      {labels}
+      {cells?.map((cell) => (
         <ScoreCell
           key={cell.roundPlayerId}
           cell={cell}
-          hole={row.hole}
-          playerName={names[seat] ?? ''}
+          hole={hole}
           chosen={cell.roundPlayerId === chosenId}
           roomy={roomy}
-          onChoose={onChoose}
+          onChoose={pad.choose}
         />
       ))}
       {outlined && <View style={[styles.outline, { borderColor: colors.secondary }]} />}
@@ -54,14 +62,6 @@ function HoleRow({ row, names, chosenId, outlined, minHeight, roomy, onChoose }:
 export default memo(HoleRow);
 
 const styles = StyleSheet.create({
-  outline: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    borderWidth: 1.5,
-    borderRadius: 4,
-    pointerEvents: 'none',
-  },
+  outlined: { position: 'relative' },
+  outline: { position: 'absolute', inset: 0, borderWidth: 1.5, borderRadius: 4, pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import { cellsToFill } from '@golf/core/rounds/nextCell';
+import { takesPart } from '@golf/core/rounds/roles';
 import type { Round } from '@golf/core/schemas/round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -42,7 +43,7 @@ export default function NextStepBar({ round, userId, hole, pad, onLock, onRecap 
           <Muted>{plays ? 'The host locks the round when every card is in.' : 'You are watching this round.'}</Muted>
         </View>
       )}
-      {(round.myVisibility !== null || round.tripId !== null) && <HoleCameraButton roundId={round.id} hole={hole} />}
+      {takesPart(round) && <HoleCameraButton roundId={round.id} hole={hole} />}
     </View>
   );
 }

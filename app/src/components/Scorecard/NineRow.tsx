@@ -1,30 +1,38 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { useSync } from '@/stores/sync';
 import { useAppTheme } from '@/theme';
-import type { CardModel } from './cardModel';
-import { grid, GRID_TEXT } from './gridStyles';
+import type { CardSelector } from './cardModel';
+import { FLAT, grid, GRID_TEXT } from './gridStyles';
 
 interface NineRowProps {
-  nine: CardModel['nines'][number];
+  card: CardSelector;
+  /** Which nine of the round it is, from 0. */
+  at: number;
+  name: string;
+  par: number;
 }
 
 export const NINE_ROW_HEIGHT = 24;
 
-function NineRow({ nine }: NineRowProps): ReactElement {
+const Figure = memo(function Figure({ text, style }: { text: string | number; style: TextStyle }): ReactElement {
   const { colors } = useAppTheme();
-  const ink = { color: colors.onPrimaryContainer };
   return (
-    <View role="group" aria-label={nine.name} style={[styles.row, { backgroundColor: colors.primaryContainer }]}>
-      <Text {...GRID_TEXT} style={[grid.hole, styles.name, ink]}>
-        {nine.name}
-      </Text>
-      <Text {...GRID_TEXT} style={[grid.par, ink]}>
-        {nine.par}
-      </Text>
-      {nine.totals.map((total, seat) => (
-        <Text key={seat} {...GRID_TEXT} style={[grid.figure, styles.total, ink]}>
-          {total}
-        </Text>
+    <Text {...GRID_TEXT} style={[style, { color: colors.onPrimaryContainer }]}>
+      {text}
+    </Text>
+  );
+});
+
+function NineRow({ card, at, name, par }: NineRowProps): ReactElement {
+  const { colors } = useAppTheme();
+  const totals = useSync((state) => card(state).nines[at]);
+  return (
+    <View role="group" aria-label={name} style={[styles.row, { backgroundColor: colors.primaryContainer }]}>
+      <Figure text={name} style={styles.name} />
+      <Figure text={par} style={grid.par} />
+      {totals?.map((total, seat) => (
+        <Figure key={seat} text={total} style={styles.total} />
       ))}
     </View>
   );
@@ -33,7 +41,7 @@ function NineRow({ nine }: NineRowProps): ReactElement {
 export default memo(NineRow);
 
 const styles = StyleSheet.create({
-  row: { height: NINE_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
-  name: { fontSize: 12 },
-  total: { flex: 1, textAlign: 'center' },
+  row: { ...FLAT, height: NINE_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  name: { ...grid.hole, fontSize: 12 },
+  total: { ...grid.figure, flex: 1, textAlign: 'center' },
 });

@@ -1,8 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
 import { memo, type ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, Text, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { radius, TAP_TARGET, useAppTheme } from '@/theme';
-import { keyTouch } from './keyTouch';
+import CardButton from './CardButton';
 
 interface PadKeyProps {
   label: string;
@@ -36,17 +36,12 @@ function PadKey({
   }
 
   return (
-    <Pressable
-      role="button"
-      aria-label={name ?? label}
+    <CardButton
+      name={name ?? label}
       disabled={disabled}
       onPress={press}
-      {...(!disabled && keyTouch(press))}
-      style={({ pressed }) => [
-        styles.key,
-        { backgroundColor: disabled ? colors.surfaceDisabled : ground, borderColor: colors.outlineVariant },
-        pressed && { backgroundColor: colors.outlineVariant },
-      ]}
+      pressedColor={colors.outlineVariant}
+      style={[styles.key, { backgroundColor: disabled ? colors.surfaceDisabled : ground, borderColor: colors.outlineVariant }]}
     >
       <Text
         maxFontSizeMultiplier={1.2}
@@ -55,7 +50,7 @@ function PadKey({
       >
         {label}
       </Text>
-    </Pressable>
+    </CardButton>
   );
 }
 
@@ -70,8 +65,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.chip,
     borderWidth: StyleSheet.hairlineWidth,
-    // Two quick taps on one key are two scores, not a zoom.
-    ...Platform.select({ web: { touchAction: 'manipulation', userSelect: 'none' } as ViewStyle }),
   },
   number: { fontSize: 22, fontWeight: '600' },
   word: { fontSize: 14, fontWeight: '600' },

@@ -1,95 +1,96 @@
 import type { CellPlace } from '@golf/core/rounds/nextCell';
 import { memo, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useAppTheme } from '@/theme';
+import CardButton from './CardButton';
 import type { CellModel } from './cardModel';
-import { grid, GRID_TEXT } from './gridStyles';
+import { FLAT, grid, GRID_TEXT } from './gridStyles';
 import Pulse from './Pulse';
 
 interface ScoreCellProps {
   cell: CellModel;
   hole: number;
-  playerName: string;
   chosen: boolean;
   roomy: boolean;
   onChoose: (place: CellPlace) => void;
 }
 
 const MOST_DOTS = 3;
+const MARK = 23;
+const CORNER = 24;
 
 /** A circle is under par and a square over, drawn heavier from two strokes. Dots are handicap strokes. */
-function ScoreCell({ cell, hole, playerName, chosen, roomy, onChoose }: ScoreCellProps): ReactElement {
+function ScoreCell({ cell, hole, chosen, roomy, onChoose }: ScoreCellProps): ReactElement {
   const { colors } = useAppTheme();
   const { roundPlayerId, text, spoken, toPar, received, putts, best, othersStamp } = cell;
   const [stampAtOpening] = useState(othersStamp);
+  const pulses = othersStamp !== null && othersStamp !== stampAtOpening;
   const ink = toPar < 0 ? colors.underPar : toPar > 0 ? colors.overPar : colors.onSurface;
-  const corner = { color: colors.onSurfaceVariant };
-  return (
-    <Pressable
-      role="button"
-      aria-label={`${playerName}, hole ${hole}, ${spoken}`}
-      {...(chosen && { 'aria-current': true })}
-      accessibilityState={{ selected: chosen }}
-      // The arrow keys move between cells, so Tab need not visit all of them.
-      tabIndex={chosen ? 0 : -1}
-      onPress={() => onChoose({ roundPlayerId, hole })}
-      style={({ pressed }) => [grid.column, (chosen || pressed) && { backgroundColor: colors.selectedCell }]}
+  const muted = { color: colors.onSurfaceVariant };
+  const score = (
+    <Text
+      {...GRID_TEXT}
+      style={[styles.score, text.length > 1 && styles.twoDigits, /\d|X/.test(text) ? { color: ink } : muted]}
     >
-      {othersStamp !== null && othersStamp !== stampAtOpening && <Pulse key={othersStamp} color={colors.pulse} />}
-      {chosen && <View style={[styles.cursor, { borderColor: colors.primary }]} />}
-      <View
-        style={[
-          styles.mark,
-          toPar !== 0 && { borderColor: ink, borderWidth: Math.abs(toPar) > 1 ? 2.5 : 1 },
-          toPar < 0 && styles.circle,
-        ]}
-      >
-        <Text
-          {...GRID_TEXT}
-          style={[
-            styles.score,
-            text.length > 1 && styles.twoDigits,
-            { color: /\d|X/.test(text) ? ink : colors.onSurfaceVariant },
-          ]}
-        >
-          {text}
-        </Text>
-      </View>
-      {received !== 0 && (
-        <Text
-          allowFontScaling={false}
-          style={[styles.dots, roomy ? styles.besideScore : styles.atEdge, { color: colors.primary }]}
-        >
-          {(received > 0 ? '•' : '+').repeat(Math.min(Math.abs(received), MOST_DOTS))}
-        </Text>
-      )}
+      {text}
+    </Text>
+  );
+  return (
+    <CardButton
+      name={spoken}
+      chosen={chosen}
+      onPress={() => onChoose({ roundPlayerId, hole })}
+      pressedColor={colors.selectedCell}
+      style={[
+        styles.cell,
+        pulses && styles.pulsing,
+        chosen && [styles.chosen, { backgroundColor: colors.selectedCell, outlineColor: colors.primary }],
+      ]}
+    >
+      {pulses && <Pulse key={othersStamp} color={colors.pulse} />}
       {roomy && best !== null && (
-        <Text {...GRID_TEXT} style={[styles.corner, styles.best, corner]}>
+        <Text {...GRID_TEXT} style={[styles.corner, styles.best, muted]}>
           {best}
         </Text>
       )}
+      {toPar === 0 ? (
+        score
+      ) : (
+        <View
+          style={[styles.mark, toPar < 0 && styles.circle, Math.abs(toPar) > 1 && styles.heavy, { borderColor: ink }]}
+        >
+          {score}
+        </View>
+      )}
+      {received !== 0 && (
+        <Text allowFontScaling={false} style={[styles.dots, !roomy && styles.dotsInLine, { color: colors.primary }]}>
+          {(received > 0 ? '•' : '+').repeat(Math.min(Math.abs(received), MOST_DOTS))}
+        </Text>
+      )}
       {roomy && putts !== null && (
-        <Text {...GRID_TEXT} style={[styles.corner, styles.putts, corner]}>
+        <Text {...GRID_TEXT} style={[styles.corner, styles.putts, muted]}>
           {putts}p
         </Text>
       )}
-    </Pressable>
+    </CardButton>
   );
 }
 
 export default memo(ScoreCell);
 
+// What stands beside the score gives its width back in a margin, so the score stays in the middle.
 const styles = StyleSheet.create({
-  cursor: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderWidth: 2, borderRadius: 4 },
-  // Every positioned view is a layer for a browser to sort at each paint, and a full card has 180 of these.
-  mark: { position: 'static', width: 23, height: 23, alignItems: 'center', justifyContent: 'center', borderRadius: 2 },
+  cell: { ...grid.column, flexDirection: 'row' },
+  pulsing: { position: 'relative' },
+  chosen: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2, borderRadius: 4 },
+  mark: { ...FLAT, width: MARK, height: MARK, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: 2 },
   circle: { borderRadius: 12 },
-  score: { position: 'static', lineHeight: 18, fontSize: 16, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  heavy: { borderWidth: 2.5 },
+  score: { ...grid.figure, flexShrink: 0, width: MARK, textAlign: 'center', lineHeight: 18, fontSize: 16 },
   twoDigits: { fontSize: 13 },
-  dots: { position: 'absolute', top: 1, fontSize: 17, fontWeight: '700' },
-  besideScore: { left: '50%', marginLeft: 13, lineHeight: 12 },
-  atEdge: { right: 1, width: 6, lineHeight: 6, top: 3, fontSize: 15 },
-  corner: { position: 'absolute', fontSize: 10, lineHeight: 12 },
-  best: { top: 1, right: '50%', marginRight: 16 },
-  putts: { bottom: 1, left: '50%', marginLeft: 14 },
+  dots: { ...FLAT, flexShrink: 0, alignSelf: 'flex-start', width: CORNER, marginTop: 1, marginLeft: 2, marginRight: -CORNER - 2, fontSize: 17, lineHeight: 12, fontWeight: '700' },
+  dotsInLine: { width: 6, marginTop: 3, marginLeft: -1, marginRight: -5, fontSize: 15, lineHeight: 6 },
+  corner: { ...FLAT, flexShrink: 0, width: CORNER, marginVertical: 1, fontSize: 10, lineHeight: 12 },
+  best: { alignSelf: 'flex-start', marginLeft: -CORNER - 4, marginRight: 4, textAlign: 'right' },
+  putts: { alignSelf: 'flex-end', marginLeft: 2, marginRight: -CORNER - 2 },
 });

@@ -1,4 +1,5 @@
 import type { CellPlace } from '@golf/core/rounds/nextCell';
+import { takesPart } from '@golf/core/rounds/roles';
 import type { Round } from '@golf/core/schemas/round';
 import { parOn, teeOf } from '@golf/core/scoring/holes';
 import { memo, useCallback, useState, type ReactElement } from 'react';
@@ -38,7 +39,6 @@ function ScorePad({ round, cursor, pad }: ScorePadProps): ReactElement | null {
   const par = parOn(tee, hole);
   const cell = cellAt(round, cursor);
   const disabled = !mayEdit(round, cursor, me.id);
-  const takesPart = round.myVisibility !== null || round.tripId !== null;
   const [index, yards] = [tee.strokeIndex?.[hole - 1], tee.yardages?.[hole - 1]];
   const facts = [`Par ${par}`, index && `index ${index}`, yards && formatLength(yards, me.units)]
     .filter(Boolean)
@@ -80,8 +80,8 @@ function ScorePad({ round, cursor, pad }: ScorePadProps): ReactElement | null {
           enteringPutts={keys === 'putts'}
           disabled={disabled}
         />
-        {takesPart && <PadIcon icon="history" label="Who changed this score" onPress={showHistory} />}
-        {takesPart && <HoleCameraButton roundId={round.id} hole={hole} />}
+        {takesPart(round) && <PadIcon icon="history" label="Who changed this score" onPress={showHistory} />}
+        {takesPart(round) && <HoleCameraButton roundId={round.id} hole={hole} />}
       </View>
       <PadKeys pad={pad} keys={keys} par={par} disabled={disabled} />
       {showingHistory && <CellHistoryDialog round={round} place={cursor} onDismiss={() => setShowingHistory(false)} />}

@@ -1,17 +1,14 @@
 import { gameStandings } from '@golf/core/games/standings';
-import { cellToResume } from '@golf/core/rounds/nextCell';
+import { cellToResume, type CellPlace } from '@golf/core/rounds/nextCell';
 import type { Round } from '@golf/core/schemas/round';
 import type { HoleBests } from '@golf/core/schemas/score';
 import { cardGaps } from '@golf/core/scoring/gaps';
 import { playingOrder } from '@golf/core/scoring/holes';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
-import { usePadKeyboard } from '@/hooks/usePadKeyboard';
-import { engine } from '@/services/sync/connection';
-import { createPad, type Pad } from '@/stores/pad';
+import type { Pad } from '@/stores/pad';
 import { useMe } from '@/stores/session';
 import { shared } from '@/styles/shared';
 import { useAppTheme } from '@/theme';
@@ -27,18 +24,14 @@ import WolfPrompts from './WolfPrompts';
 
 export interface ScorecardProps {
   round: Round;
+  pad: Pad;
+  chosen: CellPlace | null;
   bests: HoleBests | undefined;
   locking: boolean;
   /** The last lock was refused because the card had changed. */
   askingAgain: boolean;
   onLocking: (locking: boolean) => void;
   onRecap: () => void;
-}
-
-function openPad(round: Round, userId: string): Pad {
-  const pad = createPad(engine, round.id, userId);
-  if (round.status === 'in_progress') pad.resume();
-  return pad;
 }
 
 /** The hole that the user scores next, or for someone with nothing to fill, that the group is on. */
@@ -55,8 +48,10 @@ function progressOf(round: Round, hole: number | null): string {
   return hole ? `Hole ${hole}` : 'Last hole played';
 }
 
-export default function Scorecard({
+function Scorecard({
   round,
+  pad,
+  chosen,
   bests,
   locking,
   askingAgain,
@@ -68,8 +63,6 @@ export default function Scorecard({
   const navigation = useNavigation();
   const userId = useMe().id;
   const roundId = round.id;
-  const [pad] = useState(() => openPad(round, userId));
-  usePadKeyboard(pad);
   const [menuOpen, setMenuOpen] = useState(false);
   const openMenu = useCallback(() => setMenuOpen(true), []);
   const openGame = useCallback(
@@ -79,31 +72,26 @@ export default function Scorecard({
 
   // The host can remove the chosen cell's player or hole from another phone.
   const order = playingOrder(round);
-  const chosen = useStore(pad.store, (state) => state.cursor);
   const seated = round.players.some(({ id }) => id === chosen?.roundPlayerId);
   const cursor = seated && chosen && order.includes(chosen.hole) ? chosen : null;
   const hole = cursor?.hole ?? holeInPlay(round, userId);
-
-  // The cell and its total paint first. The games and the words around the card follow in the next frame.
-  const later = useDeferredValue(useMemo(() => ({ round, cursor, hole }), [round, cursor, hole]));
-  const standings = useMemo(() => gameStandings(later.round), [later.round]);
-  const padView = cursor && later.cursor ? later : { round, cursor, hole };
+  const standings = useMemo(() => gameStandings(round), [round]);
   const mayLock = round.hostId === userId && round.status !== 'locked';
 
   return (
     <View style={[shared.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <ScorecardHeader
         courseName={round.courseName}
-        progress={progressOf(later.round, later.hole)}
+        progress={progressOf(round, hole)}
         onMenu={round.myVisibility ? openMenu : undefined}
       />
       <SyncNotices roundId={roundId} />
       <GameStrip standings={standings} onOpen={openGame} />
-      <Grid round={round} userId={userId} bests={bests} cursor={cursor} nextHole={hole} onChoose={pad.choose} />
+      <Grid round={round} userId={userId} bests={bests} pad={pad} padOpen={cursor !== null} nextHole={hole} />
       <View style={[styles.controls, { backgroundColor: colors.cardBand, paddingBottom: insets.bottom + 6 }]}>
-        <WolfPrompts round={padView.round} standings={standings} hole={padView.cursor?.hole} userId={userId} />
-        {padView.cursor ? (
-          <ScorePad round={padView.round} cursor={padView.cursor} pad={pad} />
+        <WolfPrompts round={round} standings={standings} hole={cursor?.hole} userId={userId} />
+        {cursor ? (
+          <ScorePad round={round} cursor={cursor} pad={pad} />
         ) : (
           <NextStepBar
             round={round}
@@ -129,5 +117,7 @@ export default function Scorecard({
     </View>
   );
 }
+
+export default memo(Scorecard);
 
 const styles = StyleSheet.create({ controls: { gap: 5, paddingHorizontal: 6, paddingTop: 6 } });

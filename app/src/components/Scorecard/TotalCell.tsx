@@ -6,11 +6,10 @@ import { grid, GRID_TEXT } from './gridStyles';
 
 interface TotalCellProps {
   figures: TotalModel;
-  playerName: string;
   roomy: boolean;
 }
 
-function TotalCell({ figures: { total, toPar, leads }, playerName, roomy }: TotalCellProps): ReactElement {
+function TotalCell({ figures: { playerName, total, toPar, leads }, roomy }: TotalCellProps): ReactElement {
   const { colors } = useAppTheme();
   const ink = { color: leads ? colors.onLeader : colors.onCardHeader };
   return (

@@ -1,33 +1,37 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSync } from '@/stores/sync';
 import { useAppTheme } from '@/theme';
-import type { CardModel } from './cardModel';
+import { PICK_UP_MARK, type CardSelector } from './cardModel';
 import { grid } from './gridStyles';
 import NetSwitch, { type NetSwitchProps } from './NetSwitch';
 import ParRow from './ParRow';
 import TotalCell from './TotalCell';
 
 interface TotalsRowsProps extends NetSwitchProps {
-  model: CardModel;
-  names: string[];
+  card: CardSelector;
+  /** "36 · 36 · 72". */
+  pars: string;
   teeName: string;
   roomy: boolean;
 }
 
 /** The pinned par row and totals. */
-export default function TotalsRows({ model, names, teeName, roomy, net, onSwitch }: TotalsRowsProps): ReactElement {
+function TotalsRows({ card, pars, teeName, roomy, net, onSwitch }: TotalsRowsProps): ReactElement {
   const { colors } = useAppTheme();
-  const pars = [...model.nines.map(({ par }) => par), model.par].join(' · ');
-  const pickedUp = model.totals.some(({ total }) => total.endsWith('*'));
+  const totals = useSync((state) => card(state).totals);
+  const pickedUp = totals.some(({ total }) => total.endsWith(PICK_UP_MARK));
   return (
     <>
-      <ParRow pars={pars} aside={pickedUp ? '* includes a pick-up' : teeName} />
+      <ParRow pars={pars} aside={pickedUp ? `${PICK_UP_MARK} includes a pick-up` : teeName} />
       <View style={[grid.row, { backgroundColor: colors.cardHeader }]}>
         <NetSwitch net={net} onSwitch={onSwitch} />
-        {model.totals.map((figures, seat) => (
-          <TotalCell key={seat} figures={figures} playerName={names[seat] ?? ''} roomy={roomy} />
+        {totals.map((figures, seat) => (
+          <TotalCell key={seat} figures={figures} roomy={roomy} />
         ))}
       </View>
     </>
   );
 }
+
+export default memo(TotalsRows);

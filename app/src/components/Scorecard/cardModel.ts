@@ -3,15 +3,16 @@ import type { Round, RoundPlayer } from '@golf/core/schemas/round';
 import type { HoleBests, HoleScore } from '@golf/core/schemas/score';
 import { sum } from '@golf/core/scoring/arithmetic';
 import { formatToPar } from '@golf/core/scoring/format';
-import { holeNumbers, parOn, parOver, teeOf } from '@golf/core/scoring/holes';
+import { holeNumbers, parOn, teeOf } from '@golf/core/scoring/holes';
 import { playedHoles, playerResult } from '@golf/core/scoring/playerResult';
 import { strokesByHole } from '@golf/core/scoring/strokes';
-import { shallow } from 'zustand/shallow';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { SyncState } from '@/services/sync/state';
 
 export interface CellModel {
   roundPlayerId: string;
   text: string;
-  /** The score as a screen reader says it. */
+  /** The player, hole and score, as a screen reader says them. */
   spoken: string;
   toPar: number;
   /** Handicap strokes received here, or given back where negative. */
@@ -23,18 +24,21 @@ export interface CellModel {
 }
 
 export interface TotalModel {
+  playerName: string;
   total: string;
   toPar: string;
   leads: boolean;
 }
 
 export interface CardModel {
-  holes: { hole: number; par: number; cells: CellModel[] }[];
-  /** Out and In, on a round of eighteen. */
-  nines: { name: string; lastHole: number; par: number; totals: string[] }[];
-  par: number;
+  /** Each hole's cells, seat by seat. */
+  holes: Record<number, CellModel[]>;
+  /** The Out and the In totals, seat by seat. */
+  nines: string[][];
   totals: TotalModel[];
 }
+
+export type CardSelector = (state: SyncState) => CardModel;
 
 export interface CardView {
   userId: string;
@@ -43,6 +47,7 @@ export interface CardView {
 }
 
 interface Column {
+  playerName: string;
   cells: CellModel[];
   nines: string[];
   total: string;
@@ -50,7 +55,7 @@ interface Column {
 }
 
 const BLANK = '–';
-const PICK_UP_MARK = '*';
+export const PICK_UP_MARK = '*';
 
 function columnOf(round: Round, player: RoundPlayer, scores: HoleScore[], { userId, net, bests }: CardView): Column {
   const card = { ...round, scores };
@@ -63,10 +68,11 @@ function columnOf(round: Round, player: RoundPlayer, scores: HoleScore[], { user
     const cell = scores.find((score) => score.hole === hole);
     const shown = cell?.strokes ? cell.strokes - allowed(hole) : null;
     const unplayed = player.withdrawn ? 'withdrawn' : 'no score';
+    const score = cell?.pickedUp ? 'picked up' : shown === null ? unplayed : `${net ? 'net ' : ''}${shown}`;
     return {
       roundPlayerId: player.id,
       text: cell?.pickedUp ? 'X' : String(shown ?? (player.withdrawn ? '' : BLANK)),
-      spoken: cell?.pickedUp ? 'picked up' : shown === null ? unplayed : `${net ? 'net ' : ''}${shown}`,
+      spoken: `${player.name}, hole ${hole}, ${score}`,
       toPar: shown === null ? 0 : shown - parOn(tee, hole),
       received: strokes.get(hole) ?? 0,
       putts: cell?.putts ?? null,
@@ -80,7 +86,8 @@ function columnOf(round: Round, player: RoundPlayer, scores: HoleScore[], { user
   );
   const result = playerResult(card, player);
   const [total, toPar] = net ? [result.net, result.netToPar] : [result.gross, result.toPar];
-  return { cells, nines, toPar, total: total === null ? BLANK : `${total}${result.pickedUp ? PICK_UP_MARK : ''}` };
+  const marked = total === null ? BLANK : `${total}${result.pickedUp ? PICK_UP_MARK : ''}`;
+  return { playerName: player.name, cells, nines, toPar, total: marked };
 }
 
 const lastColumns = new WeakMap<RoundPlayer, { madeFrom: unknown[]; column: Column }>();
@@ -90,33 +97,40 @@ function latestColumnOf(round: Round, player: RoundPlayer, view: CardView): Colu
   const scores = round.scores.filter((cell) => cell.roundPlayerId === player.id);
   const madeFrom = [round.tees, round.holes, view, ...scores];
   const last = lastColumns.get(player);
-  if (last && shallow(last.madeFrom, madeFrom)) return last.column;
+  if (last?.madeFrom.length === madeFrom.length && madeFrom.every((part, at) => part === last.madeFrom[at])) {
+    return last.column;
+  }
   const column = columnOf(round, player, scores, view);
   lastColumns.set(player, { madeFrom, column });
   return column;
 }
 
-export function cardModel(round: Round, view: CardView): CardModel {
-  const tee = teeOf(round, round);
-  const holes = holeNumbers(round);
+function cardModel(round: Round, view: CardView): CardModel {
   const columns = round.players.map((player) => latestColumnOf(round, player, view));
   const contenders = columns.map(({ toPar }, seat) => (round.players[seat]?.withdrawn ? null : toPar));
   const lowest = Math.min(...contenders.map((toPar) => toPar ?? Infinity));
   const allLevel = contenders.every((toPar) => toPar === lowest || toPar === null);
 
   return {
-    holes: holes.map((hole, at) => ({ hole, par: parOn(tee, hole), cells: columns.map(({ cells }) => cells[at]!) })),
-    nines: (holes.length === 18 ? ['Out', 'In'] : []).map((name, at) => ({
-      name,
-      lastHole: 9 * (at + 1),
-      par: parOver(tee, holes.slice(9 * at, 9 * (at + 1))),
-      totals: columns.map(({ nines }) => nines[at] ?? ''),
-    })),
-    par: parOver(tee, holes),
-    totals: columns.map(({ total, toPar }, seat) => ({
+    holes: Object.fromEntries(holeNumbers(round).map((hole, at) => [hole, columns.map(({ cells }) => cells[at]!)])),
+    nines: [0, 1].map((at) => columns.map(({ nines }) => nines[at] ?? '')),
+    totals: columns.map(({ playerName, total, toPar }, seat) => ({
+      playerName,
       total,
       toPar: toPar === null ? '' : formatToPar(toPar),
       leads: !allLevel && contenders[seat] === lowest,
     })),
+  };
+}
+
+/** Works the model out once for each change to the round, however many rows ask, and keeps its unchanged parts. */
+export function cardSelector(roundId: string, view: CardView): CardSelector {
+  let drawn: Round | undefined;
+  let model: CardModel = { holes: {}, nines: [], totals: [] };
+  return ({ rounds }) => {
+    const round = rounds[roundId];
+    if (round && round !== drawn) model = replaceEqualDeep(model, cardModel(round, view));
+    drawn = round;
+    return model;
   };
 }

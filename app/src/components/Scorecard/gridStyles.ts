@@ -5,8 +5,8 @@ export const HOLE_WIDTH = 30;
 export const PAR_WIDTH = 26;
 export const LABELS_WIDTH = HOLE_WIDTH + PAR_WIDTH;
 
-/** A row's least height: with the pad closed, all eighteen holes fit a phone. */
-export const ROW_HEIGHT = { padOpen: 38, padClosed: 24 };
+/** Rows share the room between these heights. With the pad closed, all eighteen holes fit a phone. */
+export const ROW_HEIGHT = { leastWithPad: 38, least: 24, most: 56 };
 
 /** Columns narrower than this have no room for corner figures. */
 export const ROOMY_COLUMN = 52;
@@ -14,11 +14,14 @@ export const ROOMY_COLUMN = 52;
 /** The grid cannot wrap, so large text grows it only so far. */
 export const GRID_TEXT = { maxFontSizeMultiplier: 1.25 };
 
+// A browser sorts every positioned view at each paint, and a full card has some 600 views and texts.
+export const FLAT = { position: 'static' } as const;
+
 export const grid = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'stretch' },
-  holeRow: { flexDirection: 'row', flexGrow: 1, maxHeight: 56, borderBottomWidth: StyleSheet.hairlineWidth },
-  hole: { width: HOLE_WIDTH, alignSelf: 'center', textAlign: 'center', fontSize: 14, fontWeight: '700' },
-  par: { width: PAR_WIDTH, alignSelf: 'center', textAlign: 'center', fontSize: 13 },
-  column: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center' },
-  figure: { fontSize: 14, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  row: { ...FLAT, flexDirection: 'row', alignItems: 'stretch' },
+  holeRow: { ...FLAT, flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
+  hole: { ...FLAT, width: HOLE_WIDTH, alignSelf: 'center', textAlign: 'center', fontSize: 14, fontWeight: '700' },
+  par: { ...FLAT, width: PAR_WIDTH, alignSelf: 'center', textAlign: 'center', fontSize: 13 },
+  column: { ...FLAT, flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+  figure: { ...FLAT, fontSize: 14, fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

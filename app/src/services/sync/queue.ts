@@ -1,4 +1,4 @@
-import { readStored, update, type Device } from './state';
+import { append, readStored, update, type Device } from './state';
 import { QUEUE_FORMAT, roundIdOf, type Entry, type Write } from './writes';
 
 export interface Queue {
@@ -74,7 +74,7 @@ export function createQueue(device: Device, makeRoom: () => Promise<void>): Queu
       const { entries } = store.getState();
       const order = Math.max(device.now(), (entries.at(-1)?.order ?? 0) + 1);
       const entry: Entry = { format: QUEUE_FORMAT, id: device.newId(), order, write, label };
-      update(device, { entries: [...entries, entry] }, roundsIn([entry]));
+      append(device, entry);
       save([entry]);
     },
 

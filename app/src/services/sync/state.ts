@@ -1,10 +1,11 @@
 import type { Round } from '@golf/core/schemas/round';
 import type { HoleScore } from '@golf/core/schemas/score';
+import { withUnsentScores } from '@golf/core/sync/cells';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 import type { Schedule } from './backOff';
 import { roundView } from './roundView';
-import type { Entry, Request } from './writes';
+import { roundIdOf, type Entry, type Request } from './writes';
 
 /** A score of this user's that another phone replaced. */
 export interface Override {
@@ -69,6 +70,18 @@ export function update({ store, userId }: Device, change: Partial<SyncState>, ro
     else delete rounds[roundId];
   }
   store.setState({ ...change, rounds });
+}
+
+/** Puts an entry last in the queue. A score goes on top of the round as shown, so a long queue does not slow a tap. */
+export function append(device: Device, entry: Entry): void {
+  const { store, userId } = device;
+  const { write } = entry;
+  const { rounds } = store.getState();
+  const entries = [...store.getState().entries, entry];
+  const shown = write.kind === 'score' && rounds[write.roundId];
+  if (!shown || shown.status === 'locked') return update(device, { entries }, [roundIdOf(write)]);
+  const scores = withUnsentScores(shown.scores, [write.cell], userId);
+  store.setState({ entries, rounds: { ...rounds, [shown.id]: { ...shown, scores } } });
 }
 
 /** The stored values under a prefix. One that cannot be read is left where it is. */
