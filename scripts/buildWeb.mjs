@@ -30,6 +30,8 @@ function exportApp() {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_SERVER_URL: '',
+      // With live bindings a default import runs its module at start, not at first use, and the script is 5% larger.
+      EXPO_UNSTABLE_LIVE_BINDINGS: 'false',
     },
   });
 }

@@ -1,6 +1,6 @@
 import type { Round } from '@golf/core/schemas/round';
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useSync } from '@/stores/sync';
 
 /** Under way, or locked here before the server has heard. */
@@ -12,8 +12,15 @@ const isAheadOfLists = ({ status, lockedAt, myVisibility }: Round): boolean =>
  * It sleeps while its screen is behind another, so that a tap on the scorecard redraws nothing there.
  */
 export function useLocalRounds(): Round[] {
-  const focused = useIsFocused();
-  const rounds = useSync((sync) => (focused ? sync.rounds : null)) ?? useSync.getState().rounds;
+  const navigation = useNavigation();
+  const whileInFront = useCallback(
+    (changed: () => void) => {
+      const stops = [useSync.subscribe(() => navigation.isFocused() && changed()), navigation.addListener('focus', changed)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [navigation],
+  );
+  const rounds = useSyncExternalStore(whileInFront, () => useSync.getState().rounds);
   return useMemo(
     () =>
       Object.values(rounds)

@@ -6,6 +6,7 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import type { Loadable } from '@/components/common/QueryView';
 import { api } from '@/services/api/client';
 
 interface PagedQueryOptions {
@@ -40,9 +41,18 @@ export function usePagedQuery<Item>(
   });
 }
 
-export type PagedItems<Item> = Omit<UseInfiniteQueryResult<Item[]>, 'data'> & { data: Item[] | undefined };
+export interface Pageable {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+export type PagedItems<Item> = Loadable<Item[]> & Pageable;
 
 /** The same query showing other items, as when unsent ones join the server's. */
 export function withItems<Item>(query: UseInfiniteQueryResult<Item[]>, data: Item[] | undefined): PagedItems<Item> {
-  return { ...query, data };
+  // A query redraws its screen for each field that is read, so spreading it would redraw at every background fetch.
+  const { error, isPaused, refetch, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
+  return { data, error, isPaused, refetch, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage };
 }

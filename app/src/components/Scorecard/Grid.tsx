@@ -2,7 +2,7 @@ import type { Round } from '@golf/core/schemas/round';
 import type { HoleBests } from '@golf/core/schemas/score';
 import { holeNumbers, parOn, parOver, teeOf } from '@golf/core/scoring/holes';
 import { Fragment, memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFramed } from '@/hooks/useFramed';
 import type { Pad } from '@/stores/pad';
 import { FRAME_WIDTH, shared } from '@/styles/shared';
@@ -50,9 +50,7 @@ function Grid({ round, userId, bests, pad, padOpen, nextHole }: GridProps): Reac
 
   const scroller = useRef<ScrollView>(null);
   const [viewHeight, setViewHeight] = useState(0);
-  // A height that is given, not flexed, spares the layout of every other row when one changes.
-  const share = (viewHeight - nines.length * NINE_ROW_HEIGHT) / holes.length;
-  const rowHeight = Math.min(ROW_HEIGHT.most, Math.max(share, padOpen ? ROW_HEIGHT.leastWithPad : ROW_HEIGHT.least));
+  const rowHeight = padOpen ? ROW_HEIGHT.padOpen : ROW_HEIGHT.padClosed;
   const position = holes.indexOf(nextHole ?? 0);
   useEffect(() => {
     if (position < 0) return;
@@ -71,6 +69,7 @@ function Grid({ round, userId, bests, pad, padOpen, nextHole }: GridProps): Reac
         ref={scroller}
         tabIndex={0}
         showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.holes}
         onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
       >
         {holes.map((hole) => {
@@ -104,3 +103,5 @@ function Grid({ round, userId, bests, pad, padOpen, nextHole }: GridProps): Reac
 }
 
 export default memo(Grid);
+
+const styles = StyleSheet.create({ holes: { flexGrow: 1 } });

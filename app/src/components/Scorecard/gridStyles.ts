@@ -5,8 +5,8 @@ export const HOLE_WIDTH = 30;
 export const PAR_WIDTH = 26;
 export const LABELS_WIDTH = HOLE_WIDTH + PAR_WIDTH;
 
-/** Rows share the room between these heights. With the pad closed, all eighteen holes fit a phone. */
-export const ROW_HEIGHT = { leastWithPad: 38, least: 24, most: 56 };
+/** A row grows from this height, not from its content's. With the pad closed, all eighteen holes fit a phone. */
+export const ROW_HEIGHT = { padOpen: 38, padClosed: 24 };
 
 /** Columns narrower than this have no room for corner figures. */
 export const ROOMY_COLUMN = 52;
@@ -19,7 +19,7 @@ export const FLAT = { position: 'static' } as const;
 
 export const grid = StyleSheet.create({
   row: { ...FLAT, flexDirection: 'row', alignItems: 'stretch' },
-  holeRow: { ...FLAT, flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
+  holeRow: { ...FLAT, flexDirection: 'row', flexGrow: 1, maxHeight: 56, borderBottomWidth: StyleSheet.hairlineWidth },
   hole: { ...FLAT, width: HOLE_WIDTH, alignSelf: 'center', textAlign: 'center', fontSize: 14, fontWeight: '700' },
   par: { ...FLAT, width: PAR_WIDTH, alignSelf: 'center', textAlign: 'center', fontSize: 13 },
   column: { ...FLAT, flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center' },

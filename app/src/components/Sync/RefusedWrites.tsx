@@ -16,6 +16,9 @@ interface RefusedWritesProps {
   roundId?: string;
 }
 
+/** Refusals that another try cannot change. */
+const FOR_GOOD = ['round_locked', 'deleted'];
+
 export function useRefused(roundId?: string): Entry[] {
   return useSync(
     useShallow(({ entries }) =>
@@ -57,7 +60,7 @@ export default function RefusedWrites({ roundId }: RefusedWritesProps): ReactEle
         </View>
       ))}
       <View style={shared.wrap}>
-        {refused.some(({ refusal }) => refusal?.code !== 'round_locked') && (
+        {refused.some(({ refusal }) => !FOR_GOOD.includes(refusal?.code ?? '')) && (
           <PillButton label="Try again" tone="tonal" onPress={tryAgain} />
         )}
         <PillButton label="Dismiss" tone="plain" onPress={() => setDismissing(true)} />

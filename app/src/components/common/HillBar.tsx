@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +28,7 @@ const ICONS: Record<TabName, [string, string]> = {
 };
 
 /** The tab bar: two hills, and in their valley a button that always offers the next step. */
-export default function HillBar({ active }: HillBarProps): ReactElement | null {
+function HillBar({ active }: HillBarProps): ReactElement | null {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
@@ -82,6 +82,8 @@ export default function HillBar({ active }: HillBarProps): ReactElement | null {
     </View>
   );
 }
+
+export default memo(HillBar);
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', pointerEvents: 'box-none' },

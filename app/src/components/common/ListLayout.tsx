@@ -11,7 +11,7 @@ interface ListLayoutProps<Item> extends Omit<ScreenLayoutProps, 'children'>, Pag
 
 /** A screen that is a list. */
 export default function ListLayout<Item>(props: ListLayoutProps<Item>): ReactElement {
-  const { query, renderItem, empty, keyOf, header, after, add, ...screen } = props;
+  const { query, renderItem, empty, keyOf, header, after, firstRows, add, ...screen } = props;
   const top = (add || header) && (
     <>
       {add && <PillButton icon="plus" style={styles.add} {...add} />}
@@ -20,7 +20,7 @@ export default function ListLayout<Item>(props: ListLayoutProps<Item>): ReactEle
   );
   return (
     <ScreenLayout {...screen}>
-      <PagedList query={query} renderItem={renderItem} empty={empty} keyOf={keyOf} header={top} after={after} />
+      <PagedList {...{ query, renderItem, empty, keyOf, after, firstRows }} header={top} />
     </ScreenLayout>
   );
 }

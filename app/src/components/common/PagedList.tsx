@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { Pageable } from '@/hooks/usePagedQuery';
 import { hasStatus } from '@/services/api/client';
 import { shared } from '@/styles/shared';
 import { spacing } from '@/theme';
@@ -9,13 +10,6 @@ import Notice from './Notice';
 import PullToRefresh from './PullToRefresh';
 import QueryView, { type Loadable } from './QueryView';
 import { useBottomClearance } from './ScreenLayout';
-
-interface Pageable {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => unknown;
-}
 
 export interface PagedListProps<Item> {
   /** A query whose data is the items. One from `usePagedQuery` loads more as the end nears. */
@@ -28,10 +22,13 @@ export interface PagedListProps<Item> {
   header?: ReactNode;
   /** Scrolls with the list, below it. */
   after?: ReactNode;
+  /** How many rows fill the screen. Only these are drawn for the first frame. */
+  firstRows?: number;
 }
 
 /** A list that draws only what is near the screen, with its loading, empty, error and offline states. */
-export default function PagedList<Item>({ query, renderItem, empty, keyOf, header, after }: PagedListProps<Item>): ReactElement {
+export default function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { query, renderItem, empty, keyOf, header, after, firstRows = 7 } = props;
   const paddingBottom = useBottomClearance();
 
   function loadMore(): void {
@@ -44,8 +41,9 @@ export default function PagedList<Item>({ query, renderItem, empty, keyOf, heade
       data={hasStatus(query.error, 404) ? undefined : query.data}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}
-      initialNumToRender={7}
-      windowSize={7}
+      initialNumToRender={firstRows}
+      maxToRenderPerBatch={Math.ceil(firstRows / 2)}
+      windowSize={5}
       onEndReached={loadMore}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}

@@ -7,14 +7,17 @@ interface ScoreChipProps {
   name: string;
   score?: string | number | null;
   leader?: boolean;
+  /** Sets it back from the others, as for a game's losers. */
+  quiet?: boolean;
 }
 
 /** "Ana 84". A long name gives way to the score, and the leader's chip is gold with a crown. */
-export default function ScoreChip({ name, score, leader }: ScoreChipProps): ReactElement {
+export default function ScoreChip({ name, score, leader, quiet }: ScoreChipProps): ReactElement {
   const { colors } = useAppTheme();
-  const color = leader ? colors.onLeader : colors.onChip;
+  const plain = quiet ? [colors.surfaceVariant, colors.onSurface] : [colors.chip, colors.onChip];
+  const [backgroundColor, color] = leader ? [colors.leader, colors.onLeader] : plain;
   return (
-    <View style={[styles.chip, { backgroundColor: leader ? colors.leader : colors.chip }]}>
+    <View style={[styles.chip, { backgroundColor }]}>
       {leader && <Icon source="crown" size={16} color={color} />}
       <Text numberOfLines={1} style={[styles.name, { color }]}>
         {name}
@@ -26,7 +29,7 @@ export default function ScoreChip({ name, score, leader }: ScoreChipProps): Reac
 
 const styles = StyleSheet.create({
   chip: {
-    maxWidth: 190,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + 1,

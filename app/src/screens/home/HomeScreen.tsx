@@ -9,10 +9,11 @@ import ScreenLayout from '@/components/common/ScreenLayout';
 import ScrollBody from '@/components/common/ScrollBody';
 import SectionTitle from '@/components/common/SectionTitle';
 import LiveRoundCard from '@/components/Home/LiveRoundCard';
+import OfflineStock from '@/components/Home/OfflineStock';
+import FailedUploadsNotice from '@/components/Media/FailedUploadsNotice';
 import SeasonCard from '@/components/Player/SeasonCard';
 import RefusedWrites from '@/components/Sync/RefusedWrites';
 import UpcomingTrips from '@/components/Trip/UpcomingTrips';
-import { useOfflineStock } from '@/hooks/useOfflineStock';
 import { useRoundList } from '@/hooks/useRoundList';
 import type { ScreenProps } from '@/navigation/types';
 import { queryClient } from '@/services/api/queryClient';
@@ -24,7 +25,6 @@ const RECENT_RECAPS = 3;
 const LIVE_ROUNDS = 3;
 
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  useOfflineStock();
   const rounds = useRoundList();
   const install = useAppUpdate((update) => update.install);
   const tracking = useTracking(({ outing }) => outing !== null);
@@ -51,6 +51,8 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactEl
           </Notice>
         )}
         <RefusedWrites />
+        <FailedUploadsNotice />
+        <OfflineStock />
         {live.map((round) => (
           <LiveRoundCard key={round.id} round={round} />
         ))}
