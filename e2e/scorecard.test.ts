@@ -59,7 +59,8 @@ test('one tap a score moves through the players, and the other phone follows', a
   await expect(player.total('Ana', 10)).toBeVisible();
   await expect(ben.page.getByRole('group', { name: 'Side games' })).toContainText('Ana 2');
   await expect(host.status('Saved')).toBeVisible();
-  await expect(host.cell('Ana', 1)).toHaveText('4•52p');
+  // Her best here, the score, a handicap stroke and the putts.
+  await expect(host.cell('Ana', 1)).toHaveText('54•2p');
   await screenshot(ana.page, 'scorecard');
   await expectAccessible(ana.page);
 

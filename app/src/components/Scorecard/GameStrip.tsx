@@ -6,6 +6,8 @@ import GameChip from './GameChip';
 
 interface GameStripProps {
   standings: GameStanding[];
+  /** Leaves out the line of banter, where the card needs the room. */
+  brief: boolean;
   onOpen: (sideGameId: string) => void;
 }
 
@@ -18,11 +20,11 @@ function latestVerdict(standings: GameStanding[]): string {
   return standings.length > 1 ? `${game.title}: ${game.verdict}` : `${game.verdict}`;
 }
 
-function GameStrip({ standings, onOpen }: GameStripProps): ReactElement | null {
+function GameStrip({ standings, brief, onOpen }: GameStripProps): ReactElement | null {
   const { colors } = useAppTheme();
   if (standings.length === 0) return null;
   return (
-    <View role="group" aria-label="Side games">
+    <View role="group" aria-label="Side games" style={brief && styles.brief}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
         {standings.map(({ sideGameId, title, summary, nextWorth, waitingFor, stalled }) => (
           <GameChip
@@ -32,14 +34,16 @@ function GameStrip({ standings, onOpen }: GameStripProps): ReactElement | null {
           />
         ))}
       </ScrollView>
-      <Text
-        aria-live="polite"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={[styles.verdict, { color: colors.onSurfaceVariant }]}
-      >
-        {latestVerdict(standings)}
-      </Text>
+      {!brief && (
+        <Text
+          aria-live="polite"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.verdict, { color: colors.onSurfaceVariant }]}
+        >
+          {latestVerdict(standings)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -48,5 +52,6 @@ export default memo(GameStrip);
 
 const styles = StyleSheet.create({
   chips: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.sm },
+  brief: { paddingBottom: 4 },
   verdict: { paddingHorizontal: spacing.md, paddingVertical: 4, fontSize: 13, fontStyle: 'italic' },
 });

@@ -42,7 +42,7 @@ export default function LockDialog({ round, standings, askingAgain, onDismiss }:
     refetchInterval: 3000,
   });
   const away = round.players.filter(({ userId }) => userId && presence?.disconnectedUserIds.includes(userId));
-  const gaps = cardGaps(round);
+  const gaps = cardGaps(round).map(({ player, holes }) => ({ name: player.name, missing: describeHoles(holes) }));
   const waiting = standings.filter(({ waitingFor }) => waitingFor);
 
   return (
@@ -69,8 +69,12 @@ export default function LockDialog({ round, standings, askingAgain, onDismiss }:
       {gaps.length > 0 && (
         <Notice>The card has gaps. An incomplete round does not count towards anyone's handicap.</Notice>
       )}
-      {gaps.map(({ player, holes }) => (
-        <ListRow key={player.id} title={player.name} detail={`No score on ${describeHoles(holes)}`} />
+      {[...new Set(gaps.map(({ missing }) => missing))].map((missing) => (
+        <ListRow
+          key={missing}
+          title={`No score on ${missing}`}
+          detail={listed(gaps.filter((gap) => gap.missing === missing).map(({ name }) => name))}
+        />
       ))}
       {waiting.map(({ sideGameId, title, waitingFor }) => (
         <ListRow key={sideGameId} title={title} detail={`${waitingFor}. Only what is decided pays.`} />

@@ -1,7 +1,7 @@
 import { formatHandicap } from '@golf/core/handicap/handicapText';
 import type { RoundPlayer } from '@golf/core/schemas/round';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useAppTheme } from '@/theme';
 import { columnNames } from './columnNames';
 import { grid, GRID_TEXT } from './gridStyles';
@@ -15,9 +15,10 @@ interface NamesRowProps {
 function NamesRow({ players, columnWidth }: NamesRowProps): ReactElement {
   const { colors } = useAppTheme();
   const ink = { color: colors.onCardHeader };
+  const textScale = Math.min(useWindowDimensions().fontScale, GRID_TEXT.maxFontSizeMultiplier);
   const labels = columnNames(
     players.map(({ name }) => name),
-    columnWidth,
+    columnWidth / textScale,
   );
   return (
     <View style={[grid.row, styles.row, { backgroundColor: colors.cardHeader }]}>

@@ -2,7 +2,7 @@ import { cellsToFill } from '@golf/core/rounds/nextCell';
 import { takesPart } from '@golf/core/rounds/roles';
 import type { Round } from '@golf/core/schemas/round';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Muted from '@/components/common/Muted';
 import PillButton from '@/components/common/PillButton';
 import HoleCameraButton from '@/components/Media/HoleCameraButton';
@@ -34,9 +34,9 @@ export default function NextStepBar({ round, userId, hole, pad, onLock, onRecap 
   const toFill = cellsToFill(round, userId).length > 0;
   return (
     <View style={shared.row}>
-      {toFill && <PillButton label="Enter scores" style={shared.grow} onPress={pad.resume} />}
+      {toFill && <PillButton label="Enter scores" style={styles.step} onPress={pad.resume} />}
       {hosts && (
-        <PillButton label="Lock round" tone={toFill ? 'tonal' : 'primary'} style={shared.grow} onPress={onLock} />
+        <PillButton label="Lock round" tone={toFill ? 'tonal' : 'primary'} style={styles.step} onPress={onLock} />
       )}
       {!hosts && !toFill && (
         <View style={[shared.grow, shared.page]}>
@@ -47,3 +47,5 @@ export default function NextStepBar({ round, userId, hole, pad, onLock, onRecap 
     </View>
   );
 }
+
+const styles = StyleSheet.create({ step: { flex: 1, paddingHorizontal: 8 } });

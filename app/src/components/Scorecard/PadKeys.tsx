@@ -8,6 +8,8 @@ interface PadKeysProps {
   pad: Pad;
   keys: PadState['keys'];
   par: number;
+  /** Keeps the keys to their least height. */
+  compact: boolean;
   disabled: boolean;
 }
 
@@ -36,7 +38,7 @@ function keysFor(pad: Pad, keys: PadState['keys']): Key[] {
   return [...numbers(1, 9), { label: '10+', onPress: () => pad.showKeys('tenPlus') }, pickUp, clear];
 }
 
-function PadKeys({ pad, keys, par, disabled }: PadKeysProps): ReactElement {
+function PadKeys({ pad, keys, par, compact, disabled }: PadKeysProps): ReactElement {
   const all = useMemo(() => keysFor(pad, keys), [pad, keys]);
   const toneOf = ({ count }: Key): 'main' | 'number' | 'quiet' => {
     if (count === undefined) return 'quiet';
@@ -45,7 +47,7 @@ function PadKeys({ pad, keys, par, disabled }: PadKeysProps): ReactElement {
   return (
     <>
       {[all.slice(0, KEYS_IN_A_ROW), all.slice(KEYS_IN_A_ROW)].map((row, at) => (
-        <View key={at} style={styles.row}>
+        <View key={at} style={[styles.row, !compact && styles.tall]}>
           {row.map((key) => (
             <PadKey
               key={key.label}
@@ -64,4 +66,4 @@ function PadKeys({ pad, keys, par, disabled }: PadKeysProps): ReactElement {
 
 export default memo(PadKeys);
 
-const styles = StyleSheet.create({ row: { height: 52, flexDirection: 'row', gap: 5 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 5 }, tall: { height: 52 } });

@@ -18,5 +18,5 @@ export default function Pulse({ color }: PulseProps): ReactElement {
     fade.start();
     return () => fade.stop();
   }, [opacity]);
-  return <Animated.View style={[StyleSheet.absoluteFill, { opacity, backgroundColor: color }]} />;
+  return <Animated.View style={[StyleSheet.absoluteFill, { zIndex: -1, opacity, backgroundColor: color }]} />;
 }

@@ -30,6 +30,7 @@ function ScoreCell({ cell, hole, chosen, roomy, onChoose }: ScoreCellProps): Rea
   const score = (
     <Text
       {...GRID_TEXT}
+      allowFontScaling={text.length < 2}
       style={[styles.score, text.length > 1 && styles.twoDigits, /\d|X/.test(text) ? { color: ink } : muted]}
     >
       {text}
@@ -83,13 +84,32 @@ const styles = StyleSheet.create({
   cell: { ...grid.column, flexDirection: 'row' },
   pulsing: { position: 'relative' },
   chosen: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2, borderRadius: 4 },
-  mark: { ...FLAT, width: MARK, height: MARK, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: 2 },
+  mark: {
+    ...FLAT,
+    width: MARK,
+    height: MARK,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 2,
+  },
   circle: { borderRadius: 12 },
   heavy: { borderWidth: 2.5 },
   score: { ...grid.figure, flexShrink: 0, width: MARK, textAlign: 'center', lineHeight: 18, fontSize: 16 },
   twoDigits: { fontSize: 13 },
-  dots: { ...FLAT, flexShrink: 0, alignSelf: 'flex-start', width: CORNER, marginTop: 1, marginLeft: 2, marginRight: -CORNER - 2, fontSize: 17, lineHeight: 12, fontWeight: '700' },
-  dotsInLine: { width: 6, marginTop: 3, marginLeft: -1, marginRight: -5, fontSize: 15, lineHeight: 6 },
+  dots: {
+    ...FLAT,
+    flexShrink: 0,
+    alignSelf: 'flex-start',
+    width: CORNER,
+    marginTop: 1,
+    marginLeft: 2,
+    marginRight: -CORNER - 2,
+    fontSize: 17,
+    lineHeight: 12,
+    fontWeight: '700',
+  },
+  dotsInLine: { width: 6, marginTop: 3, marginLeft: -2, marginRight: -4, fontSize: 15, lineHeight: 6 },
   corner: { ...FLAT, flexShrink: 0, width: CORNER, marginVertical: 1, fontSize: 10, lineHeight: 12 },
   best: { alignSelf: 'flex-start', marginLeft: -CORNER - 4, marginRight: 4, textAlign: 'right' },
   putts: { alignSelf: 'flex-end', marginLeft: 2, marginRight: -CORNER - 2 },

@@ -20,12 +20,13 @@ interface ScorePadProps {
   round: Round;
   cursor: CellPlace;
   pad: Pad;
+  compact: boolean;
 }
 
 // The icons stay as they are from tap to tap.
 const PadIcon = memo(IconAction);
 
-function ScorePad({ round, cursor, pad }: ScorePadProps): ReactElement | null {
+function ScorePad({ round, cursor, pad, compact }: ScorePadProps): ReactElement | null {
   const { colors } = useAppTheme();
   const me = useMe();
   const keys = useStore(pad.store, (state) => state.keys);
@@ -83,7 +84,7 @@ function ScorePad({ round, cursor, pad }: ScorePadProps): ReactElement | null {
         {takesPart(round) && <PadIcon icon="history" label="Who changed this score" onPress={showHistory} />}
         {takesPart(round) && <HoleCameraButton roundId={round.id} hole={hole} />}
       </View>
-      <PadKeys pad={pad} keys={keys} par={par} disabled={disabled} />
+      <PadKeys pad={pad} keys={keys} par={par} compact={compact} disabled={disabled} />
       {showingHistory && <CellHistoryDialog round={round} place={cursor} onDismiss={() => setShowingHistory(false)} />}
     </View>
   );

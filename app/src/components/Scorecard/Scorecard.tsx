@@ -6,7 +6,7 @@ import { cardGaps } from '@golf/core/scoring/gaps';
 import { playingOrder } from '@golf/core/scoring/holes';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Pad } from '@/stores/pad';
 import { useMe } from '@/stores/session';
@@ -34,6 +34,9 @@ export interface ScorecardProps {
   onRecap: () => void;
 }
 
+/** Below this height the open pad would leave the card only a row or two. */
+const SHORT_SCREEN = 640;
+
 /** The hole that the user scores next, or for someone with nothing to fill, that the group is on. */
 function holeInPlay(round: Round, userId: string): number | null {
   if (round.status === 'locked') return null;
@@ -60,6 +63,7 @@ function Scorecard({
 }: ScorecardProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const short = useWindowDimensions().height < SHORT_SCREEN;
   const navigation = useNavigation();
   const userId = useMe().id;
   const roundId = round.id;
@@ -86,12 +90,12 @@ function Scorecard({
         onMenu={round.myVisibility ? openMenu : undefined}
       />
       <SyncNotices roundId={roundId} />
-      <GameStrip standings={standings} onOpen={openGame} />
+      <GameStrip standings={standings} brief={short && cursor !== null} onOpen={openGame} />
       <Grid round={round} userId={userId} bests={bests} pad={pad} padOpen={cursor !== null} nextHole={hole} />
       <View style={[styles.controls, { backgroundColor: colors.cardBand, paddingBottom: insets.bottom + 6 }]}>
         <WolfPrompts round={round} standings={standings} hole={cursor?.hole} userId={userId} />
         {cursor ? (
-          <ScorePad round={round} cursor={cursor} pad={pad} />
+          <ScorePad round={round} cursor={cursor} pad={pad} compact={short} />
         ) : (
           <NextStepBar
             round={round}

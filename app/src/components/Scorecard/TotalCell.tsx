@@ -19,10 +19,14 @@ function TotalCell({ figures: { playerName, total, toPar, leads }, roomy }: Tota
       aria-label={toPar ? `${playerName}, total ${total}, ${toPar}` : `${playerName}, no total`}
       style={[grid.column, styles.cell, leads && { backgroundColor: colors.leader }]}
     >
-      <Text {...GRID_TEXT} style={[grid.figure, roomy ? styles.large : total.length > 2 && styles.small, ink]}>
+      <Text
+        {...GRID_TEXT}
+        allowFontScaling={roomy}
+        style={[grid.figure, roomy ? styles.large : total.length > 2 && styles.small, ink]}
+      >
         {total}
       </Text>
-      <Text {...GRID_TEXT} style={[styles.small, styles.toPar, ink]}>
+      <Text {...GRID_TEXT} allowFontScaling={roomy} style={[styles.small, styles.toPar, ink]}>
         {toPar}
       </Text>
     </View>
