@@ -50,11 +50,17 @@ export default function MemberList({ trip, refetch }: MemberListProps): ReactEle
     <ScrollBody onRefresh={refetch}>
       {isOrganiser(trip) && (
         <View style={[shared.wrap, styles.actions]}>
-          <PillButton label="Add players" icon="plus" onPress={() => navigation.navigate('AddPlayers', { tripId })} />
+          <PillButton
+            label="Add players"
+            icon="plus"
+            style={styles.action}
+            onPress={() => navigation.navigate('AddPlayers', { tripId })}
+          />
           <PillButton
             label="Cup teams"
             icon="trophy-outline"
             tone="tonal"
+            style={styles.action}
             onPress={() => navigation.navigate('CupTeams', { tripId })}
           />
         </View>
@@ -77,5 +83,6 @@ export default function MemberList({ trip, refetch }: MemberListProps): ReactEle
 
 const styles = StyleSheet.create({
   actions: { marginTop: spacing.xs },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
   members: { gap: 0, paddingVertical: spacing.sm },
 });

@@ -12,7 +12,7 @@ import { BOARD_FONT_SCALE, columns } from './boardStyles';
 
 interface BoardLineProps extends BoardRow {
   position: number;
-  /** There is no column for the holes. */
+  /** There is no column for the holes or the total. */
   narrow: boolean;
   isMe: boolean;
   onPress: (playerId: string) => void;
@@ -35,11 +35,13 @@ function noteOn({ rank, holesPlayed, missedDays, adjustment }: BoardRow): string
 function BoardLine({ position, narrow, isMe, onPress, ...row }: BoardLineProps): ReactElement {
   const { colors } = useAppTheme();
   const translateY = useSlide(position * HEIGHT);
-  const { id, name, rank, toPar, holesPlayed, team } = row;
+  const { id, name, rank, total, toPar, holesPlayed, team } = row;
   const place = formatPlace(row);
   const strokes = formatTotal(row);
   const note = noteOn(row);
-  const under = [narrow && holesPlayed > 0 && counted(holesPlayed, 'hole'), note].filter(Boolean).join(' · ');
+  const under = [note, narrow && total !== null && `${strokes} in ${counted(holesPlayed, 'hole')}`]
+    .filter(Boolean)
+    .join(' · ');
   const spoken =
     toPar === null
       ? [name, 'no score']
@@ -85,7 +87,7 @@ function BoardLine({ position, narrow, isMe, onPress, ...row }: BoardLineProps):
           {under ? cell(under, styles.note, colors.onSurfaceVariant) : null}
         </View>
         {!narrow && cell(holesPlayed || '–', columns.holes, colors.onSurfaceVariant)}
-        {cell(strokes, columns.total)}
+        {!narrow && cell(strokes, columns.total)}
         {cell(
           toPar === null ? '–' : formatToPar(toPar),
           [columns.toPar, styles.toPar],

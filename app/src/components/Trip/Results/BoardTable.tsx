@@ -17,8 +17,8 @@ interface BoardTableProps {
 }
 
 const FIRST_ROWS = 8;
-/** With less, the holes go under the name, which would otherwise be cut short. */
-const ROOM_FOR_HOLES = 350;
+/** With less, the holes and the total go under the name, which would otherwise be cut short. */
+const ROOM_FOR_COLUMNS = 350;
 const HEADINGS = [
   ['Pos', columns.rank],
   ['Player', shared.grow],
@@ -26,15 +26,16 @@ const HEADINGS = [
   ['Total', columns.total],
   ['To par', columns.toPar],
 ] as const;
+const NARROW_HEADINGS = [HEADINGS[0], HEADINGS[1], HEADINGS[4]];
 
 export default function BoardTable({ label, rows, myId, onPress }: BoardTableProps): ReactElement {
   const { colors } = useAppTheme();
-  const narrow = useCramped(ROOM_FOR_HOLES);
+  const narrow = useCramped(ROOM_FOR_COLUMNS);
   const drawn = useFirstPaintDone() ? rows : rows.slice(0, FIRST_ROWS);
   return (
     <Card style={styles.table}>
       <View aria-hidden style={[columns.row, styles.headings, { backgroundColor: colors.cardHeader }]}>
-        {HEADINGS.filter(([heading]) => !narrow || heading !== 'Holes').map(([heading, column]) => (
+        {(narrow ? NARROW_HEADINGS : HEADINGS).map(([heading, column]) => (
           <Text key={heading} allowFontScaling={false} style={[styles.heading, column, { color: colors.onCardHeader }]}>
             {heading}
           </Text>
