@@ -35,6 +35,7 @@ export default function FeedList({ trip }: FeedListProps): ReactElement {
     <>
       <PagedList
         query={feed}
+        firstRows={3}
         renderItem={(entry) => (
           <FeedCard
             entry={entry}

@@ -26,6 +26,7 @@ export default function TeeSheetList({ trip, refetch }: TeeSheetListProps): Reac
   return (
     <PagedList
       query={{ data: trip.teeSheets, error: null, refetch }}
+      firstRows={3}
       header={
         isOrganiser(trip) && (
           <PillButton
