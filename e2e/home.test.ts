@@ -10,6 +10,7 @@ import {
   startRound,
   test,
 } from './support';
+import { scorecard } from './support/scorecard';
 
 const LONG_NAME = 'Maximilian Featherstonehaugh-Cholmondely';
 
@@ -53,6 +54,20 @@ test('Home shows the round in progress and recent recaps, and the centre button 
   await score(ana, round, [cardOverPar(1), cardOverPar(2)]);
   await page.getByRole('button', { name: 'Lock round' }).click();
   await expect(page).toHaveURL(new RegExp(`/round/${round.id}`));
+});
+
+test('Home catches up with scores that were entered in front of it, with no signal', async ({ golfer }) => {
+  const ana = await golfer('Ana');
+  const { page } = ana;
+  await startRound(ana, [ana, 'Ben']);
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Enter scores' }).click();
+  const card = scorecard(page);
+  await page.context().setOffline(true);
+  await card.enter(3, 6);
+  await expect(card.status('Offline · 2 waiting')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /In progress.*1 of 18 holes.*Ana −1.*Ben \+2/ })).toBeVisible();
 });
 
 test('the round list loads page after page as it scrolls', async ({ golfer }) => {

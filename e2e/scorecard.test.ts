@@ -179,14 +179,29 @@ test('a keyboard enters scores', async ({ golfer }) => {
   const card = await open(ana, await startRound(ana, [ana, 'Ben']));
   await expect(card.pad).toBeVisible();
   await ana.page.keyboard.type('402x');
-  for (const key of ['ArrowUp', '-']) await ana.page.keyboard.press(key);
+  for (const key of ['ArrowUp', '-', 'ArrowDown']) await ana.page.keyboard.press(key);
+  await card.key(6).press('Enter');
+  await card.key(7).press('Space');
   for (const [player, hole, strokes] of [
     ['Ana', 1, 4],
     ['Ben', 1, 11],
     ['Ana', 2, 'picked up'],
+    ['Ben', 2, 6],
+    ['Ana', 3, 7],
   ]) {
     await expect(card.cell(player, hole, strokes)).toBeVisible();
   }
+});
+
+test('the smallest phone still shows the last hole above an open pad, a game and a wolf', async ({ golfer }) => {
+  const ana = await golfer('Ana');
+  await ana.page.setViewportSize({ width: 320, height: 568 });
+  const games = (wolfOrder) => [{ type: 'wolf', config: { wolfOrder } }];
+  const card = await open(ana, await startRound(ana, [ana, 'Ben', 'Cara', 'Dev'], { games }));
+  await card.enter(...Array(12).fill(4));
+  await expect(ana.page.getByRole('button', { name: 'Lone wolf' })).toBeVisible();
+  for (const hole of [3, 4]) await expect(card.cell('Ana', hole)).toBeInViewport({ ratio: 0.9 });
+  expect((await card.key(9).boundingBox()).height).toBeGreaterThanOrEqual(44);
 });
 
 test("a player sees who changed their score, and the cell's history", async ({ golfer }) => {

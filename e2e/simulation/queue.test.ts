@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { ApiError } from '../../app/src/services/api/ApiError';
 import { askForLock, writeScore } from '../../app/src/services/rounds/cardWrites';
+import { roundToCreate } from '../../app/src/services/rounds/localSetup';
 import { createPad } from '../../app/src/stores/pad';
 import { befriend } from '../../server/src/testing/golfer';
 import { cell, PARS, score, startRound } from '../../server/src/testing/rounds';
@@ -149,6 +150,21 @@ test('a write for a removed seat is refused alone, and is still listed after a r
   expect(await onServer(1)).toEqual([4, 5, null, 7]);
   expect((await open(ana, { storage })).state().entries).toMatchObject([
     { label: 'Cara, hole 1: 6', refusal: { message: 'That player is not in the round' } },
+  ]);
+});
+
+test('a round that was discarded elsewhere is not made again by a resent create, and its scores stay listed', async () => {
+  const { ana, round, open } = await fourBall();
+  const phone = await open(ana);
+  const course = { id: round.courseId, name: round.courseName };
+  phone.engine.enqueue(roundToCreate(round.id, ana, course, { ...setupOf(round), tees: round.tees }), 'The round');
+  phone.tap(0, 1, 4);
+  await ana.send('DELETE', `/rounds/${round.id}`);
+  await phone.send();
+  expect((await ana.get('/rounds')).items).toEqual([]);
+  expect(phone.state().entries).toMatchObject([
+    { label: 'The round', refusal: { code: 'deleted' } },
+    { label: 'Ana, hole 1: 4', refusal: {} },
   ]);
 });
 

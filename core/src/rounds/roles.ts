@@ -3,7 +3,7 @@ import type { Round, RoundPlayer } from '../schemas/round';
 type Hosts = Pick<Round, 'hostId' | 'formerHostIds'>;
 
 /** The host and earlier hosts keep score for everyone. */
-export function keepsScore(round: Hosts, userId: string): boolean {
+function keepsScore(round: Hosts, userId: string): boolean {
   return round.hostId === userId || round.formerHostIds.includes(userId);
 }
 

@@ -37,7 +37,7 @@ function combine(cell: HoleScore, other: HoleScore, takeStrokes: boolean, takePu
  * The later strokes and the later putts of two copies of a cell, so copies agree whatever order they meet in.
  * Where `other` brings nothing new the result is `cell` itself.
  */
-export function mergeCell(cell: HoleScore | undefined, other: HoleScore): HoleScore {
+function mergeCell(cell: HoleScore | undefined, other: HoleScore): HoleScore {
   if (!cell) return other;
   return combine(
     cell,

@@ -8,10 +8,6 @@ export function isLater(stamp: string | null | undefined, other: string | null |
   return (stamp ?? '') > (other ?? '');
 }
 
-export function writeIdOf(stamp: string): string {
-  return stamp.slice(stamp.indexOf('/') + 1);
-}
-
 /** `now`, or a millisecond after the latest of the stamps if that is later. */
 export function instantAfter(now: number, stamps: (string | null | undefined)[]): string {
   const seen = stamps.map((stamp) => (stamp ? Date.parse(stamp.slice(0, stamp.indexOf('/'))) + 1 : 0));

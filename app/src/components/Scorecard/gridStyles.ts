@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 /** The hole and par columns. The players share the rest equally, so no row can drift from the header. */
-export const HOLE_WIDTH = 30;
-export const PAR_WIDTH = 26;
+const HOLE_WIDTH = 30;
+const PAR_WIDTH = 26;
 export const LABELS_WIDTH = HOLE_WIDTH + PAR_WIDTH;
 
 /** A row grows from this height, not from its content's. With the pad closed, all eighteen holes fit a phone. */

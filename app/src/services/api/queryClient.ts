@@ -18,7 +18,7 @@ interface StoredQuery {
 
 const PREFIX = 'query:';
 /** Change this when a stored reply's shape changes. */
-const STORED_SHAPE = 1;
+const STORED_SHAPE = 2;
 const STORED_PAGES = 2;
 
 function worthRetrying(failures: number, error: Error): boolean {
