@@ -20,6 +20,8 @@ test('the itinerary shows driving minutes between two places, and can be reorder
   await page.getByLabel('Start time').fill('16:10');
   await expect(page.getByText(`from Harbour Hotel. You would be ${driveMinutes - 10} min late.`)).toBeVisible();
   await look(page, 'item');
+  // Saving does not wait for the tabs that are out of view.
+  await page.route('**/trips/*/feed', () => {});
   await button(page, 'Save item').click();
   await expect(page.getByText(`(estimate). You would be ${driveMinutes - 10} min late.`)).toBeVisible();
 

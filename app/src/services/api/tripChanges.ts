@@ -3,13 +3,13 @@ import type { CupInput, MemberChange, MemberInput, Trip, TripChange, TripInput }
 import type { ItemInput, PairingRequest, Pairings, TeeSheetInput } from '@golf/core/schemas/tripItinerary';
 import { api } from './client';
 import { queryClient } from './queryClient';
-import { forgetTrip, showTrip, tripKeys } from './trips';
+import { forgetTrip, outdateAround, showTrip, tripKeys } from './trips';
 
-/** For the changes that reply with less than the whole trip. */
+/** For the changes that reply with less than the whole trip. It waits for the trip alone. */
 async function reloadAfter(tripId: string, change: Promise<unknown>): Promise<void> {
   await change;
-  void queryClient.invalidateQueries({ queryKey: tripKeys.lists });
-  await queryClient.invalidateQueries({ queryKey: tripKeys.trip(tripId) });
+  outdateAround(tripId);
+  await queryClient.invalidateQueries({ queryKey: tripKeys.trip(tripId), exact: true });
 }
 
 export function createTrip(input: TripInput): Promise<Trip> {

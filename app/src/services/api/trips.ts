@@ -22,15 +22,21 @@ export async function fetchTripResults(tripId: string, signal?: AbortSignal): Pr
   return (await api.get<TripResults>(`/trips/${tripId}/results`, { signal })).data;
 }
 
-/** Shows the trip that a change replies with, and marks what follows from it as out of date. */
+/** Marks what follows from a trip as out of date: its results, rounds and feed, and the lists that hold it. */
+export function outdateAround(tripId: string): void {
+  const queryKey = tripKeys.trip(tripId);
+  void queryClient.invalidateQueries({ queryKey, predicate: (query) => query.queryKey.length > queryKey.length });
+  void queryClient.invalidateQueries({ queryKey: tripKeys.lists });
+}
+
+/** Shows the trip that a change replies with. */
 export async function showTrip(reply: Promise<{ data: Trip }>): Promise<Trip> {
   const { data: trip } = await reply;
   const queryKey = tripKeys.trip(trip.id);
   // A read that set out before the change must not land on top of it.
   await queryClient.cancelQueries({ queryKey, exact: true });
   queryClient.setQueryData(queryKey, trip);
-  void queryClient.invalidateQueries({ queryKey, predicate: (query) => query.queryKey.length > queryKey.length });
-  void queryClient.invalidateQueries({ queryKey: tripKeys.lists });
+  outdateAround(trip.id);
   return trip;
 }
 

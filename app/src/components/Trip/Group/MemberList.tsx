@@ -41,6 +41,9 @@ export default function MemberList({ trip, refetch }: MemberListProps): ReactEle
   const editing = trip.members.find(({ id }) => id === editingId);
   const tripId = trip.id;
 
+  // A removal may finish after its dialog has gone, and must not close the next player's.
+  const close = (): void => setEditingId((current) => (current === editingId ? null : current));
+
   function pressOf({ id, userId }: TripMember): (() => void) | undefined {
     if (isOrganiser(trip)) return () => setEditingId(id);
     return userId && id !== trip.myMemberId ? () => navigation.navigate('Player', { userId }) : undefined;
@@ -76,7 +79,7 @@ export default function MemberList({ trip, refetch }: MemberListProps): ReactEle
       <Muted>
         The figure is each player’s trip index. It is fixed when they join, and only the organiser changes it.
       </Muted>
-      {editing && <MemberDialog trip={trip} member={editing} onDismiss={() => setEditingId(null)} />}
+      {editing && <MemberDialog trip={trip} member={editing} onDismiss={close} />}
     </ScrollBody>
   );
 }
