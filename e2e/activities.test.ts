@@ -37,6 +37,7 @@ test('a run is tracked through a reload, without its poor fixes, and saved', asy
   await expect(page.getByRole('img', { name: 'The path travelled' })).toBeVisible();
   await page.getByRole('radio', { name: 'Friends' }).click();
   await expect(page.getByRole('radio', { name: 'Friends' })).toBeChecked();
+  await expectAccessible(page);
   await screenshot(page, 'activity');
   expect((await ana.get('/activities')).items).toMatchObject([
     { type: 'running', distanceM: 120, visibility: 'friends' },
@@ -70,12 +71,14 @@ test('a shoot keeps what was typed through a mistake, is logged with no signal, 
   await screenshot(page, 'shooting');
 
   await page.goBack();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await expect(page).toHaveURL('/activity/shooting');
   await page.getByLabel('Hits').fill(' 21 ');
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText(/Skeet · Not sent yet/)).toBeVisible();
+  await expectAccessible(page);
   await screenshot(page, 'activities');
 
   await context.setOffline(false);

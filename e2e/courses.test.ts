@@ -67,6 +67,7 @@ test('a course is added from its card, with mistakes shown in place and nothing 
   await page.getByRole('button', { name: /^Where it is/ }).click();
   await page.getByRole('textbox', { name: /town, coordinates/ }).fill('crieff');
   await expect(page.getByRole('button', { name: /^Crieff/ })).toBeVisible();
+  await expectAccessible(page);
   await screenshot(page, 'place-search');
   await page.getByRole('button', { name: /^Crieff/ }).click();
 
@@ -113,6 +114,7 @@ test('with no signal a favourite keeps its tees, and a new tee and course are se
   await courseNames(page).click();
   await page.getByRole('button', { name: 'Add a tee' }).click();
   await page.getByRole('textbox', { name: 'Tee name' }).fill('Red');
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Save tee' }).click();
   await expect(page.getByRole('button', { name: /^Edit the (White|Red) tee$/ })).toHaveCount(2);
 

@@ -43,6 +43,7 @@ test('Profile shows the trend, and a history of rounds and activities, also with
 
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(page.getByRole('button', { name: /Running/ })).toBeVisible();
+  await expectAccessible(page);
   await screenshot(page, 'history');
   await ana.context.setOffline(true);
   await page.getByRole('tab', { name: 'Stats' }).click();

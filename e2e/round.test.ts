@@ -1,5 +1,16 @@
 import cases from '../core/src/testing/outsideCases.json' with { type: 'json' };
-import { addCourse, befriend, cardOverPar, expect, expectAccessible, playRound, screenshot, test } from './support';
+import {
+  addCourse,
+  befriend,
+  cardOverPar,
+  expect,
+  expectAccessible,
+  PARS,
+  playRound,
+  screenshot,
+  STROKE_INDEX,
+  test,
+} from './support';
 import { roundForm } from './support/newRound';
 import { scorecard } from './support/scorecard';
 
@@ -85,6 +96,7 @@ test('a recorded round is played from adding its course to the recap, on two pho
   await expect(form.index('Ana')).toBeVisible();
   await screenshot(ana.page, 'new-blank');
   await form.button('Course: Choose a course').click();
+  await expectAccessible(ana.page);
   await form.button('Add a course').click();
   await form.field('Course name').fill('Tapiola Golf');
   await form.field('Tee name').fill('Yellow');
@@ -117,7 +129,7 @@ test('a recorded round is played from adding its course to the recap, on two pho
 
   const { gross, net, courseHandicap } = expected;
   for (const { page } of [ana, ben]) {
-    const name = `1. Ana, gross ${gross}, +14, net ${net}, Course handicap ${courseHandicap}`;
+    const name = `1. Ana, gross ${gross}, +14, net ${net}, Played off ${courseHandicap}`;
     await expect(page.getByRole('group', { name })).toBeVisible();
     await expect(page.getByText('Birdie by Ana: 4 on hole 1, a par 5')).toBeVisible();
     await expect(page.getByText('Ben pays Ana')).toBeVisible();
@@ -179,6 +191,7 @@ test('ten players play all five games through eighteen holes', async ({ golfer }
   }
   await page.getByRole('button', { name: /Net Nassau/ }).click();
   await expect(shown(page, /^Press from/)).toBeVisible();
+  await expectAccessible(page);
   await screenshot(page, 'game-nassau');
 });
 
@@ -271,6 +284,7 @@ test('the host rates a tee, sets the conditions and writes a note after the lock
   await field('Slope').fill('113');
   await button('Save rating').click();
   await expect(page.getByText('A rating of 35.5 is too far from par 72', { exact: true })).toBeVisible();
+  await expectAccessible(page);
   await field('Course rating').fill('71,5');
   await button('Save rating').click();
   await expect(page.getByText('Differential 10.5')).toBeVisible();
@@ -280,4 +294,54 @@ test('the host rates a tee, sets the conditions and writes a note after the lock
   await field('Note on this round').fill('Wind from the 4th.');
   await button('Save note').click();
   await expect.poll(() => ana.get(`/rounds/${round.id}`)).toMatchObject({ pcc: 2, note: 'Wind from the 4th.' });
+});
+
+test('a player takes their own tee, a typed name seats a friend, and the space bar ticks a box', async ({
+  golfer,
+  server,
+}) => {
+  const [ana, ben] = [await golfer('Ana'), await server.signUp('Ben')];
+  const { page } = ana;
+  await befriend(ana, ben);
+  const { courseId } = await addCourse(ana);
+  const redId = crypto.randomUUID();
+  await ana.put(`/courses/${courseId}/tee-sets/${redId}`, {
+    name: 'Red',
+    pars: PARS,
+    rating: 68,
+    slope: 113,
+    strokeIndex: STROKE_INDEX,
+    yardages: null,
+  });
+  await page.goto(`/round/new?courseId=${courseId}`);
+  const form = roundForm(page);
+  await page.getByRole('radiogroup', { name: 'Tee' }).getByRole('radio', { name: 'White' }).click();
+  await expect(form.button('Add Ben')).toBeVisible();
+  await form.field("Player's name").fill('ben');
+  await page.keyboard.press('Enter');
+  for (const name of ['Ana', 'Ben']) await form.index(name).fill('10');
+  await page.getByRole('button', { name: /^Ben/ }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Red' }).click();
+  await form.button('Done').click();
+  await expect(page.getByText('Red tee · Plays off 6')).toBeVisible();
+  await form.button('Add Match play').click();
+  await page.getByRole('checkbox', { name: 'Net' }).press('Space');
+  await expect(page.getByText('Ana gets 4 strokes')).toBeVisible();
+  await form.button('Start on hole 1').click();
+  await expectAccessible(page);
+  await form.button('Close').click();
+  const roundId = await form.start();
+  await expect
+    .poll(async () => (await ana.send('GET', `/rounds/${roundId}`)).body.players)
+    .toMatchObject([{ courseHandicap: 10 }, { userId: ben.id, teeSetId: redId, courseHandicap: 6 }]);
+});
+
+test('the recap gives no place to a card that stopped early', async ({ golfer }) => {
+  const ana = await golfer('Ana');
+  const round = await playRound(ana, [ana, 'Ben'], [cardOverPar(10), PARS.slice(0, 3)]);
+  await ana.page.goto(`/round/${round.id}/recap`);
+  await expect(ana.page.getByRole('group', { name: '1. Ana, gross 82' })).toBeVisible();
+  await expect(ana.page.getByRole('group', { name: 'Unranked. Ben, gross 11, E, 3 holes' })).toBeVisible();
+  await ana.page.getByRole('button', { name: 'Add a note' }).click();
+  await expectAccessible(ana.page);
 });

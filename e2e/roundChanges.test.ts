@@ -21,6 +21,7 @@ test("the host changes players, handicaps and games mid-round, and a friend's ph
   await fromMenu(page, 'Edit round');
   await form.button('Remove Cara').click();
   await expect(page.getByText('Saving will delete their 1 score.')).toBeVisible();
+  await expectAccessible(page);
   await form.button('Remove with scores').click();
   await form.addGuests('Eli');
   await page.getByRole('button', { name: /^Dev Guest/ }).click();
@@ -30,6 +31,7 @@ test("the host changes players, handicaps and games mid-round, and a friend's ph
   await screenshot(page, 'edit-player');
   await form.button('Done').click();
   await expect(form.game('Skins')).toContainText('Ana, Ben, Dev');
+  await expectAccessible(page);
   await screenshot(page, 'edit');
   await form.button('Save changes').click();
 
@@ -117,4 +119,22 @@ test("in a trip's round a player takes over as host, and seats another member", 
   await expect
     .poll(() => ana.get(`/rounds/${round.id}`))
     .toMatchObject({ hostId: ben.id, players: [{}, {}, { tripMemberId: memberId, courseHandicap: 14 }] });
+});
+
+test('a seat link opened while signed out carries on after a first sign-in', async ({ page, server }) => {
+  const ana = await server.signUp('Ana');
+  const round = await startRound(ana, [ana, 'Cara']);
+  await score(ana, round, [[5], [3]]);
+  const { token } = await ana.post(`/rounds/${round.id}/players/${round.players[1].id}/link`);
+  const { button, field } = roundForm(page);
+  await page.goto(`/seat/${token}`);
+  await button('Be someone else').click();
+  await field('Who are you?').fill('seated');
+  await button('Sign in').click();
+  await field('Your name').fill('Cara Moss');
+  await button('Continue').click();
+  await expect(page.getByText('Are you Cara?')).toBeVisible();
+  await expectAccessible(page);
+  await button('Take this seat').click();
+  await expect(scorecard(page).total('Cara Moss', 3)).toBeVisible();
 });

@@ -6,17 +6,14 @@ import { useQueued } from './useRound';
 /** An unsent one is on this phone only, so it cannot be opened yet. */
 export type ListedActivity = ActivitySummary & { unsent?: boolean };
 
-/** The user's own activities, unsent ones first, or those that another user shares with them. Newest first. */
-export function useActivities(userId?: string): PagedItems<ListedActivity> {
+/** The user's own activities, newest first, with the unsent ones on top. */
+export function useActivities(): PagedItems<ListedActivity> {
   const me = useMe();
-  const own = !userId || userId === me.id;
-  const query = usePagedQuery<ActivitySummary>(['activities', 'list', userId ?? me.id], '/activities', {
-    params: { userId },
-    offline: own,
-  });
+
+  const query = usePagedQuery<ActivitySummary>(['activities', 'list', me.id], '/activities', { offline: true });
 
   const unsent = useQueued('activity.create')
-    .filter(({ write, refusal }) => own && !refusal && !query.data?.some(({ id }) => id === write.activity.id))
+    .filter(({ write, refusal }) => !refusal && !query.data?.some(({ id }) => id === write.activity.id))
     .map(({ write: { activity } }): ListedActivity => ({
       ...activity,
       userId: me.id,

@@ -10,7 +10,7 @@ import { useOnline } from './useOnline';
 const MOST_RECENT = 8;
 const MOST_SUGGESTED = 15;
 
-export interface CourseChoices {
+interface CourseChoices {
   groups: { title: string; courses: CourseDetail[] }[];
   results: UseInfiniteQueryResult<FoundCourse[]>;
   /** The search cannot be reached, so the groups hold only what is on the phone. */

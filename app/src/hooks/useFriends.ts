@@ -15,7 +15,7 @@ async function readAll({ signal }: { signal: AbortSignal }): Promise<Friend[]> {
   return people;
 }
 
-export const friendsQuery = { queryKey: ['friends'], queryFn: readAll, meta: { offline: true } };
+const friendsQuery = { queryKey: ['friends'], queryFn: readAll, meta: { offline: true } };
 
 const accepted = (people: Friend[]): Friend[] => people.filter(({ relation }) => relation === 'friends');
 

@@ -5,7 +5,7 @@ import { mergeByDay } from '@/utils/mergeByDay';
 import { useActivities, type ListedActivity } from './useActivities';
 import { useRoundList } from './useRoundList';
 
-export type HistoryEntry = { id: string; day: string } & ({ round: RoundSummary } | { activity: ListedActivity });
+type HistoryEntry = { id: string; day: string } & ({ round: RoundSummary } | { activity: ListedActivity });
 
 /** The user's rounds and activities as one list, newest first. */
 export function useHistory(): PagedListProps<HistoryEntry>['query'] {

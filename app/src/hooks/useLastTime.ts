@@ -6,7 +6,7 @@ import { api } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
 import type { Candidate, PastRound } from '@/utils/roundDraft';
 
-export interface LastTime {
+interface LastTime {
   round: PastRound | null;
   /** The most recent first. */
   guests: Candidate[];

@@ -1,13 +1,11 @@
 import { useEffect, useState } from 'react';
 
-const TICK_MS = 30_000;
-
-/** The time in milliseconds, fresh enough for a countdown in minutes. */
-export function useNow(): number {
+/** The time in milliseconds, by default fresh enough for a countdown in minutes. */
+export function useNow(everyMs = 30_000): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
+    const timer = setInterval(() => setNow(Date.now()), everyMs);
     return () => clearInterval(timer);
-  }, []);
+  }, [everyMs]);
   return now;
 }

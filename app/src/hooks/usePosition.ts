@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { readPosition, type Position } from '@/services/position';
 
-const KEY = ['position'];
+export const POSITION_KEY = ['position'];
 
 export interface PositionState {
   /** Undefined until the phone has answered. */
@@ -15,7 +15,7 @@ export interface PositionState {
 export function usePosition(): PositionState {
   const queryClient = useQueryClient();
   const { data } = useQuery({
-    queryKey: KEY,
+    queryKey: POSITION_KEY,
     queryFn: () => readPosition({ ask: false }),
     networkMode: 'always',
     staleTime: 0,
@@ -23,8 +23,8 @@ export function usePosition(): PositionState {
   const asking = useMutation({
     mutationFn: () => readPosition({ ask: true }),
     onSuccess: async (position) => {
-      await queryClient.cancelQueries({ queryKey: KEY });
-      queryClient.setQueryData(KEY, position);
+      await queryClient.cancelQueries({ queryKey: POSITION_KEY });
+      queryClient.setQueryData(POSITION_KEY, position);
     },
   });
   return { position: data, ask: asking.mutateAsync, asking: asking.isPending };

@@ -17,7 +17,7 @@ export interface RoundForm extends Form<RoundDraft> {
   indexOf: IndexLookup;
 }
 
-export interface RoundPlan {
+interface RoundPlan {
   course: CourseDetail;
   setup: LocalSetup;
   arrangement: Arrangement;

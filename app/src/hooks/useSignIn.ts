@@ -1,46 +1,42 @@
 import type { SignInMethod } from '@golf/core/schemas/account';
-import { useCallback, useEffect, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { ApiError, messageOf } from '@/services/api/client';
 import { takeWaitingAnswer } from '@/services/auth/providerVisit';
 import { fetchSignInMethod, finishProviderSignIn, signInOnStandIn, signInWithProvider } from '@/services/auth/signIn';
 import { knownKey } from '@/services/auth/standInKey';
 
-export interface SignInFlow {
+interface SignInFlow {
   /** Null until the server has answered. */
   method: SignInMethod | null;
   busy: boolean;
   failure: string | null;
   /** The field for a stand-in's key, shown when no good key came with the link. */
   keyField: { value: string; onChangeText: (text: string) => void; error: string | undefined } | null;
-  /** `name` chooses another of the stand-in's users. */
-  signIn: (name?: string) => void;
+  /** A `name` that is not blank chooses another of the stand-in's users. */
+  signIn: (name: string) => void;
 }
+
+const isAboutKey = (error: Error): error is ApiError => error instanceof ApiError && error.field === 'key';
 
 export function useSignIn(): SignInFlow {
   const [method, setMethod] = useState<SignInMethod | null>(null);
-  const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
   const [key, setKey] = useState(knownKey);
   const [keyError, setKeyError] = useState<string>();
-
-  const attempt = useCallback(async (work: () => Promise<void>) => {
-    setBusy(true);
-    setFailure(null);
-    try {
-      await work();
-    } catch (error) {
-      if (error instanceof ApiError && error.field === 'key') setKeyError(error.fieldMessage);
-      else setFailure(`Could not sign you in. ${messageOf(error)}`);
-    } finally {
-      setBusy(false);
-    }
-  }, []);
+  const {
+    mutate: attempt,
+    isPending,
+    error,
+  } = useMutation({
+    mutationFn: (step: () => Promise<void>) => step(),
+    onError: (refusal) => isAboutKey(refusal) && setKeyError(refusal.fieldMessage),
+  });
 
   useEffect(() => {
     // The button asks again, and reports a failure then.
     fetchSignInMethod().then(setMethod, () => undefined);
     const answer = takeWaitingAnswer();
-    if (answer) void attempt(() => finishProviderSignIn(answer));
+    if (answer) attempt(() => finishProviderSignIn(answer));
   }, [attempt]);
 
   async function signIn(name: string): Promise<void> {
@@ -52,9 +48,9 @@ export function useSignIn(): SignInFlow {
   const asksForKey = keyError !== undefined || (method?.needsKey && !knownKey());
   return {
     method,
-    busy,
-    failure,
+    busy: isPending,
+    failure: error && !isAboutKey(error) ? `Could not sign you in. ${messageOf(error)}` : null,
     keyField: asksForKey ? { value: key, onChangeText: setKey, error: keyError } : null,
-    signIn: (name = '') => void attempt(() => signIn(name)),
+    signIn: (name) => attempt(() => signIn(name)),
   };
 }

@@ -1,7 +1,7 @@
 import type Mapbox from '@rnmapbox/maps';
 import { NativeModules } from 'react-native';
 
-export type MapboxLibrary = typeof Mapbox;
+type MapboxLibrary = typeof Mapbox;
 
 const token = (): string | undefined => process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 

@@ -10,6 +10,8 @@ export const shared = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  /** In a `wrap` row, takes the rest of the line, and sends its neighbour to the next one rather than be squeezed. */
+  beside: { flexGrow: 1, flexShrink: 1 },
   stack: { gap: spacing.md },
   page: { padding: spacing.lg, gap: spacing.md },
   bold: { fontWeight: '700' },

@@ -45,7 +45,9 @@ jest.mock('expo-notifications', () => ({
 // No test reaches a network: until it calls `answerApi`, there is no signal.
 beforeEach(() => require('./api').answerApi({}));
 
-// A finished mutation's five-minute timer would keep jest from exiting.
+// A finished mutation's five-minute timer, or a query's wait before it retries, would keep jest from exiting.
 beforeAll(() => {
-  require('@/services/api/queryClient').queryClient.getDefaultOptions().mutations.gcTime = Infinity;
+  const { queries, mutations } = require('@/services/api/queryClient').queryClient.getDefaultOptions();
+  mutations.gcTime = Infinity;
+  queries.retryDelay = 0;
 });

@@ -3,7 +3,7 @@ import { brand, darkColors, darkElevation, lightColors, lightElevation, type App
 
 export { brand };
 
-export type AppTheme = MD3Theme & { colors: AppColors };
+type AppTheme = MD3Theme & { colors: AppColors };
 
 // Paper fills in the rest. Importing its own themes would bring all of its components into the bundle.
 type Scheme = Pick<AppTheme, 'dark' | 'colors'>;

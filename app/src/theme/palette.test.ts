@@ -20,6 +20,7 @@ const named = Object.keys(lightColors)
 const PAIRS = [
   ...named,
   ...TEXTS.flatMap((text) => GROUNDS.map((ground) => [text, ground])),
+  ['placeholder', 'surface'],
   ['onHill', 'hillNear'],
   ['leader', 'hillNear'],
 ];

@@ -140,7 +140,7 @@ export function withoutPlayer(draft: RoundDraft, playerId: string): Partial<Roun
 }
 
 /** A draft as it would be played. Without a tee there is nothing to arrange yet. */
-export interface Review {
+interface Review {
   plan: { setup: LocalSetup; arrangement: Arrangement } | null;
   problems: SetupProblem[];
 }

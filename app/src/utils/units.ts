@@ -15,3 +15,8 @@ export function formatDistance(metres: number, units: Units, decimals = 1): stri
   const figure = distance.toLocaleString(undefined, { minimumFractionDigits: digits, maximumFractionDigits: digits });
   return `${figure} ${units === 'm' ? 'km' : 'mi'}`;
 }
+
+/** "14.2", or "−1.3" with a true minus sign. */
+export function formatDifferential(differential: number): string {
+  return differential.toFixed(1).replace('-', '−');
+}

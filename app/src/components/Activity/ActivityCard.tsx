@@ -5,6 +5,7 @@ import { Icon, Text } from 'react-native-paper';
 import Card from '@/components/common/Card';
 import Muted from '@/components/common/Muted';
 import type { ListedActivity } from '@/hooks/useActivities';
+import { useCramped } from '@/hooks/useCramped';
 import { useMe } from '@/stores/session';
 import { shared } from '@/styles/shared';
 import { spacing, useAppTheme } from '@/theme';
@@ -19,12 +20,13 @@ export default function ActivityCard({ activity }: ActivityCardProps): ReactElem
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const [main, second] = figuresOf(activity, useMe().units);
+  const cramped = useCramped();
   const { unsent } = activity;
   const { label, icon } = KINDS[activity.type];
   const facts = [formatDay(localDay(new Date(activity.startedAt))), activity.discipline, unsent && 'Not sent yet'];
   return (
     <Card
-      style={styles.card}
+      style={[styles.card, cramped && styles.stacked]}
       onPress={unsent ? undefined : () => navigation.navigate('Activity', { activityId: activity.id })}
     >
       <Icon source={icon} size={28} color={colors.primary} />
@@ -34,7 +36,7 @@ export default function ActivityCard({ activity }: ActivityCardProps): ReactElem
         </Text>
         <Muted numberOfLines={2}>{facts.filter(Boolean).join(' · ')}</Muted>
       </View>
-      <View style={styles.figures}>
+      <View style={cramped ? styles.wholeLine : styles.figures}>
         <Text variant="titleMedium" style={shared.bold}>
           {main?.value}
         </Text>
@@ -46,5 +48,7 @@ export default function ActivityCard({ activity }: ActivityCardProps): ReactElem
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stacked: { flexWrap: 'wrap', rowGap: spacing.xs },
+  wholeLine: { flexBasis: '100%' },
   figures: { alignItems: 'flex-end' },
 });

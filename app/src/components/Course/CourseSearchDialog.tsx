@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import ListRow from '@/components/common/ListRow';
 import Loading from '@/components/common/Loading';
+import MoreButton from '@/components/common/MoreButton';
 import Muted from '@/components/common/Muted';
 import Notice from '@/components/common/Notice';
 import PillButton from '@/components/common/PillButton';
@@ -79,14 +80,7 @@ export default function CourseSearchDialog({ near, onChoose, onDismiss }: Course
       {typed && groups.length === 0 && (offline || results.isSuccess) ? (
         <Muted>No course matches. Add it from its printed card.</Muted>
       ) : null}
-      {typed && !offline && results.hasNextPage ? (
-        <PillButton
-          tone="plain"
-          label="Show more"
-          busy={results.isFetchingNextPage}
-          onPress={() => void results.fetchNextPage()}
-        />
-      ) : null}
+      {typed && !offline ? <MoreButton query={results} /> : null}
       <CourseCredits />
       {adding && <NewCourseDialog name={typed.trim()} onAdded={onChoose} onDismiss={() => setAdding(false)} />}
     </Sheet>

@@ -1,7 +1,7 @@
 import type { CourseDetail } from '@golf/core/schemas/course';
 import type { Point } from '@golf/core/schemas/place';
 import { useState, type ReactElement } from 'react';
-import SelectorField from '@/components/Place/SelectorField';
+import SelectorField from '@/components/common/SelectorField';
 import { keepCourse } from '@/services/api/courses';
 import CourseSearchDialog from './CourseSearchDialog';
 

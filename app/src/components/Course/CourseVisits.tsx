@@ -1,8 +1,8 @@
 import type { RoundSummary } from '@golf/core/schemas/round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import MoreButton from '@/components/common/MoreButton';
 import Muted from '@/components/common/Muted';
-import PillButton from '@/components/common/PillButton';
 import QueryView from '@/components/common/QueryView';
 import RoundCard from '@/components/common/RoundCard';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -26,14 +26,7 @@ export default function CourseVisits({ courseId }: CourseVisitsProps): ReactElem
           {rounds.map((round) => (
             <RoundCard key={round.id} round={round} />
           ))}
-          {visits.hasNextPage && (
-            <PillButton
-              tone="plain"
-              label="Earlier rounds"
-              busy={visits.isFetchingNextPage}
-              onPress={() => void visits.fetchNextPage()}
-            />
-          )}
+          <MoreButton query={visits} label="Earlier rounds" />
         </View>
       )}
     </QueryView>

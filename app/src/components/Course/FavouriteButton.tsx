@@ -16,7 +16,7 @@ export default function FavouriteButton({ course }: FavouriteButtonProps): React
     mutationFn: (favourite: boolean) => setFavourite(course, favourite),
     // Two quick taps reach the server in order.
     scope: { id: `favourite:${course.id}` },
-    onError: (error) => showError(error),
+    onError: showError,
   });
   return (
     <IconAction

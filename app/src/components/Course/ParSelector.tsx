@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import Field from '@/components/common/Field';
 import Muted from '@/components/common/Muted';
 import PillButton from '@/components/common/PillButton';
+import { pressOnSpace } from '@/components/common/pressOnSpace';
 import { shared } from '@/styles/shared';
 import { radius, spacing, TAP_TARGET, useAppTheme } from '@/theme';
 
@@ -33,13 +34,15 @@ export default function ParSelector({ holes, pars, onChange, error }: ParSelecto
       </Text>
       {choices.map((par) => {
         const chosen = pars[at] === par;
+        const choose = (): void => onChange(pars.map((other, place) => (place === at ? par : other)));
         return (
           <Pressable
             key={par}
             role="radio"
             aria-checked={chosen}
             aria-label={`Hole ${at + 1} par ${par}`}
-            onPress={() => onChange(pars.map((other, place) => (place === at ? par : other)))}
+            onPress={choose}
+            {...pressOnSpace(choose)}
             style={({ pressed }) => [
               styles.key,
               { backgroundColor: chosen ? colors.chip : colors.surfaceVariant },
@@ -67,8 +70,8 @@ export default function ParSelector({ holes, pars, onChange, error }: ParSelecto
           </View>
         ))}
       </View>
-      <View style={shared.row}>
-        <Muted style={[shared.grow, shared.figures]}>
+      <View style={shared.wrap}>
+        <Muted style={[shared.beside, shared.figures]}>
           {holes === 18 && `Out ${total(0, 9)} · In ${total(9, 9)} · `}Par {total(0, holes)}
         </Muted>
         {!offersSix && <PillButton tone="plain" label="Has a par 6" onPress={() => setOffersSix(true)} />}

@@ -7,7 +7,7 @@ import IconAction from '@/components/common/IconAction';
 import ListRow from '@/components/common/ListRow';
 import { useMe } from '@/stores/session';
 import { shared } from '@/styles/shared';
-import { useAppTheme } from '@/theme';
+import { spacing, useAppTheme } from '@/theme';
 import { describeTee } from '@/utils/courseText';
 
 interface TeeCardProps {
@@ -65,7 +65,7 @@ export default function TeeCard({ tee, onEdit }: TeeCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingVertical: 3, borderRadius: 6 },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.sm, paddingVertical: 3, borderRadius: 6 },
   cell: { flex: 1, fontSize: 12, textAlign: 'center' },
   title: { flex: 1.4 },
 });

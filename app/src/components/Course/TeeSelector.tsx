@@ -37,7 +37,7 @@ export default function TeeSelector({
   return (
     <Field label={label} error={error}>
       {!hasTees && <Muted>This course has no card yet. Copy the pars from the printed one, a tap a hole.</Muted>}
-      <View style={shared.wrap}>
+      <View role={hasTees ? 'radiogroup' : undefined} aria-label={hasTees ? label : undefined} style={shared.wrap}>
         {course.teeSets.map((tee) => (
           <ChoiceChip
             key={tee.id}
@@ -57,8 +57,8 @@ export default function TeeSelector({
         )}
       </View>
       {chosen && (
-        <View style={shared.row}>
-          <Muted style={shared.grow}>{describeTee(chosen, units)}</Muted>
+        <View style={shared.wrap}>
+          <Muted style={shared.beside}>{describeTee(chosen, units)}</Muted>
           {!readOnly && <PillButton tone="plain" label="Edit tee" onPress={() => setEditing({ tee: chosen })} />}
         </View>
       )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import IconAction from '@/components/common/IconAction';
 import { shared } from '@/styles/shared';
 import PlaceDialog, { type ChosenPlace, type PlaceDialogProps } from './PlaceDialog';
-import SelectorField from './SelectorField';
+import SelectorField from '@/components/common/SelectorField';
 
 export type { ChosenPlace };
 

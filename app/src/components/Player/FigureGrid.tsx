@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Muted from '@/components/common/Muted';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { spacing } from '@/theme';
 
@@ -19,12 +20,19 @@ export function describeFigure({ label, value }: Figure): string {
   return `${label}: ${value ?? 'none yet'}`;
 }
 
-/** Large numbers over their labels, three to a row. */
+/** Large numbers over their labels, three to a row, or two under large text. */
 export default function FigureGrid({ figures }: FigureGridProps): ReactElement {
+  const width = useCramped() ? '50%' : '33.3%';
   return (
     <View style={styles.grid}>
       {figures.map((figure) => (
-        <View key={figure.label} accessible role="group" aria-label={describeFigure(figure)} style={styles.figure}>
+        <View
+          key={figure.label}
+          accessible
+          role="group"
+          aria-label={describeFigure(figure)}
+          style={[styles.figure, { width }]}
+        >
           <Text variant="titleLarge" style={[shared.bold, shared.figures]}>
             {figure.value ?? '–'}
           </Text>
@@ -37,5 +45,5 @@ export default function FigureGrid({ figures }: FigureGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  figure: { width: '33.3%', paddingRight: spacing.xs },
+  figure: { paddingRight: spacing.xs },
 });

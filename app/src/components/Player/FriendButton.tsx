@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import PillButton, { type PillButtonProps } from '@/components/common/PillButton';
+import { useAction } from '@/hooks/useAction';
 import { changeFriendship, type FriendAction, type Subject } from '@/services/api/friends';
-import { showError } from '@/services/toast';
 
 interface FriendButtonProps extends Pick<PillButtonProps, 'label' | 'tone' | 'accessibilityLabel'> {
   action: FriendAction;
@@ -10,9 +9,6 @@ interface FriendButtonProps extends Pick<PillButtonProps, 'label' | 'tone' | 'ac
 }
 
 export default function FriendButton({ action, person, ...button }: FriendButtonProps): ReactElement {
-  const change = useMutation({
-    mutationFn: () => changeFriendship(action, person),
-    onError: (error) => showError(error),
-  });
+  const change = useAction(() => changeFriendship(action, person));
   return <PillButton {...button} busy={change.isPending} onPress={() => change.mutate()} />;
 }

@@ -9,6 +9,7 @@ import Muted from '@/components/common/Muted';
 import ScoreChip from '@/components/common/ScoreChip';
 import { shared } from '@/styles/shared';
 import { formatDay } from '@/utils/dates';
+import { formatDifferential } from '@/utils/units';
 
 interface HandicapRecordCardProps {
   record: HandicapRecord;
@@ -17,7 +18,7 @@ interface HandicapRecordCardProps {
 export default function HandicapRecordCard({ record }: HandicapRecordCardProps): ReactElement {
   const navigation = useNavigation();
   const { roundId, courseName, date, indexAfter, counts } = record;
-  const differential = record.differential.toFixed(1).replace('-', '−');
+  const differential = formatDifferential(record.differential);
   const detail = formatDay(date) + (indexAfter === null ? '' : ` · index ${formatHandicap(indexAfter)}`);
   return (
     <Card

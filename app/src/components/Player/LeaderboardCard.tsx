@@ -37,7 +37,7 @@ export default function LeaderboardCard({
       <Text variant="titleMedium" style={[styles.rank, ink]}>
         {rank}
       </Text>
-      <Text variant="bodyLarge" numberOfLines={2} style={[shared.grow, mine && shared.bold, ink]}>
+      <Text variant="bodyLarge" style={[shared.grow, mine && shared.bold, ink]}>
         {name}
       </Text>
       {rank === 1 && <Icon source="crown" size={20} color={ink.color} />}

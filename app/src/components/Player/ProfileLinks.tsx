@@ -30,7 +30,7 @@ export default function ProfileLinks(): ReactElement {
             onPress={() => navigation.navigate(screen)}
           >
             <Icon source={icon} size={24} color={colors.primary} />
-            <Text variant="labelLarge" style={shared.centred}>
+            <Text variant="labelLarge" maxFontSizeMultiplier={1.3} style={shared.centred}>
               {screen}
             </Text>
           </Card>

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Card from '@/components/common/Card';
-import Muted from '@/components/common/Muted';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { radius, spacing, useAppTheme } from '@/theme';
 
@@ -26,32 +26,66 @@ export default function GameHoleCard({ round, entrants, result }: GameHoleCardPr
   const scores = entrants.flatMap(({ player, byHole }) => {
     const cell = filledCells(round, player.id).get(hole);
     const received = byHole.get(hole);
-    const net = cell?.strokes && received ? `\u00a0(net\u00a0${cell.strokes - received})` : '';
-    return cell ? `${shortName(player, round.players)}\u00a0${cell.strokes ?? 'X'}${net}` : [];
+    return cell
+      ? { player, strokes: cell.strokes, net: cell.strokes && received ? cell.strokes - received : null }
+      : [];
   });
+  const flexBasis = useCramped() ? '45%' : '22%';
   return (
     <Card style={styles.card}>
-      <View style={[styles.badge, { backgroundColor: won ? colors.primaryContainer : colors.surfaceVariant }]}>
-        <Text variant="titleMedium" style={shared.bold}>
-          {hole}
-        </Text>
-        <Text variant="labelSmall">Par {parOn(teeOf(round, round), hole)}</Text>
+      <View style={styles.top}>
+        <View style={[styles.badge, { backgroundColor: won ? colors.primaryContainer : colors.surfaceVariant }]}>
+          <Text variant="titleMedium" style={shared.bold}>
+            {hole}
+          </Text>
+          <Text variant="labelSmall">Par {parOn(teeOf(round, round), hole)}</Text>
+        </View>
+        <View style={[shared.grow, styles.story]}>
+          <Text variant="bodyLarge" style={won && shared.bold}>
+            {reason}
+          </Text>
+
+          <Text variant="labelLarge" style={{ color: colors.primary }}>
+            {standing.replaceAll(' · ', '\n')}
+          </Text>
+        </View>
       </View>
-      <View style={[shared.grow, styles.story]}>
-        <Text variant="bodyLarge" style={won && shared.bold}>
-          {reason}
-        </Text>
-        <Muted>{scores.join(' · ')}</Muted>
-        <Text variant="labelLarge" style={{ color: colors.primary }}>
-          {standing}
-        </Text>
+      <View style={styles.scores}>
+        {scores.map(({ player, strokes, net }) => (
+          <View
+            key={player.id}
+            accessible
+            style={[
+              styles.score,
+              { flexBasis, backgroundColor: winnerIds.includes(player.id) ? colors.primaryContainer : colors.cardBand },
+            ]}
+          >
+            <Text variant="labelSmall" numberOfLines={1} style={styles.name}>
+              {shortName(player, round.players)}
+            </Text>
+            <Text variant="titleMedium" style={[shared.bold, shared.centred]}>
+              {strokes ?? 'X'}
+              {net !== null && (
+                <Text variant="labelSmall">
+                  {' '}
+                  net{'\u00a0'}
+                  {net}
+                </Text>
+              )}
+            </Text>
+          </View>
+        ))}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
+  card: { padding: spacing.md },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  scores: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  score: { flexGrow: 1, minWidth: 0, paddingVertical: spacing.xs, paddingHorizontal: 2, borderRadius: radius.chip },
+  name: { letterSpacing: 0, textAlign: 'center' },
   badge: { minWidth: 48, alignItems: 'center', padding: spacing.xs, borderRadius: radius.chip },
   story: { gap: 2 },
 });

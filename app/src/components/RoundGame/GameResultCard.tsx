@@ -3,7 +3,7 @@ import type { Round } from '@golf/core/schemas/round';
 import { formatSigned } from '@golf/core/scoring/format';
 import { shortName } from '@golf/core/scoring/names';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import Card from '@/components/common/Card';
 import Muted from '@/components/common/Muted';
@@ -52,9 +52,9 @@ export default function GameResultCard({ round, standing, onPress }: GameResultC
       {progress && <Muted>{progress}</Muted>}
       {!onPress &&
         bets?.map((bet) => (
-          <View key={bet.name} style={shared.row}>
-            <Muted style={shared.grow}>{bet.name}</Muted>
-            <Text style={[shared.grow, shared.bold]}>{bet.standing}</Text>
+          <View key={bet.name} style={[shared.wrap, styles.bet]}>
+            <Muted style={shared.beside}>{bet.name}</Muted>
+            <Text style={[styles.standing, shared.bold]}>{bet.standing}</Text>
           </View>
         ))}
       {paid.length > 0 && (
@@ -65,6 +65,7 @@ export default function GameResultCard({ round, standing, onPress }: GameResultC
               name={shortName(player, round.players)}
               score={formatSigned(points[player.id] ?? 0)}
               leader={winnerIds?.includes(player.id)}
+              quiet={(points[player.id] ?? 0) < 0}
             />
           ))}
         </View>
@@ -72,3 +73,8 @@ export default function GameResultCard({ round, standing, onPress }: GameResultC
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  bet: { rowGap: 0, justifyContent: 'flex-end' },
+  standing: { flexShrink: 1, textAlign: 'right' },
+});

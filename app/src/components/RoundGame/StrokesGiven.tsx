@@ -5,10 +5,11 @@ import type { SideGame } from '@golf/core/schemas/sideGame';
 import { counted, listed } from '@golf/core/scoring/format';
 import { shortName } from '@golf/core/scoring/names';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Muted from '@/components/common/Muted';
 import { shared } from '@/styles/shared';
+import { spacing } from '@/theme';
 
 interface StrokesGivenProps {
   card: CardSetup;
@@ -27,7 +28,7 @@ export default function StrokesGiven({ card, game }: StrokesGivenProps): ReactEl
   const given = gameStrokes(card, game, gamePlayers(game, card));
   const scratch = given.filter(({ total }) => total === 0).map(({ player }) => shortName(player, card.players));
   return (
-    <View>
+    <View style={styles.list}>
       {given
         .filter(({ total }) => total > 0)
         .map(({ player, total, byHole }) => (
@@ -44,3 +45,5 @@ export default function StrokesGiven({ card, game }: StrokesGivenProps): ReactEl
     </View>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: spacing.sm } });

@@ -1,7 +1,7 @@
 import { settle, totalPoints } from '@golf/core/games/settlement';
 import { gameStandings } from '@golf/core/games/standings';
 import type { Round } from '@golf/core/schemas/round';
-import { counted } from '@golf/core/scoring/format';
+import { counted, listed } from '@golf/core/scoring/format';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import Card from '@/components/common/Card';
@@ -19,7 +19,9 @@ interface GameResultsSectionProps {
 export default function GameResultsSection({ round, onOpen }: GameResultsSectionProps): ReactElement | null {
   const standings = gameStandings(round);
   if (standings.length === 0) return null;
-  const payments = settle(totalPoints(standings));
+  const totals = totalPoints(standings);
+  const payments = settle(totals);
+  const even = round.players.filter(({ id }) => totals[id] === 0).map(({ name }) => name);
   const nameOf = (playerId: string): string | undefined => round.players.find(({ id }) => id === playerId)?.name;
   return (
     <>
@@ -33,6 +35,7 @@ export default function GameResultsSection({ round, onOpen }: GameResultsSection
             </Text>
           </ListRow>
         ))}
+        {payments.length > 0 && even.length > 0 && <Muted>{listed(even)} broke even.</Muted>}
       </Card>
       <SectionTitle>Side games</SectionTitle>
       {standings.map((standing) => (

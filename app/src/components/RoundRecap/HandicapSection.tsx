@@ -12,6 +12,7 @@ import SectionTitle from '@/components/common/SectionTitle';
 import SegmentedHeader from '@/components/common/SegmentedHeader';
 import { changeDetails } from '@/services/rounds/roundActions';
 import { useMe } from '@/stores/session';
+import { formatDifferential } from '@/utils/units';
 import RatingDialog from './RatingDialog';
 
 interface HandicapSectionProps {
@@ -45,7 +46,7 @@ export default function HandicapSection({ round }: HandicapSectionProps): ReactE
           ) : (
             <ListRow
               icon="chart-line"
-              title={`Differential ${mine.differential.toFixed(1).replace('-', '−')}`}
+              title={`Differential ${formatDifferential(mine.differential)}`}
               detail="Counts towards your unofficial index."
             />
           ))}

@@ -1,3 +1,4 @@
+import { readDecimal } from '@golf/core/courses/cardFigures';
 import { ratingProblem, slope, type TeeSet } from '@golf/core/schemas/course';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -14,8 +15,6 @@ interface RatingDialogProps {
   onDismiss: () => void;
 }
 
-const numberIn = (typed: string): number => (typed.trim() ? Number(typed.replace(',', '.')) : NaN);
-
 /** Supplies the rating and slope that a locked round's tee lacked. */
 export default function RatingDialog({ roundId, tee, onDismiss }: RatingDialogProps): ReactElement {
   const rating = z.number('Must be a number such as 71.3').superRefine((value, context) => {
@@ -25,7 +24,7 @@ export default function RatingDialog({ roundId, tee, onDismiss }: RatingDialogPr
   const form = useForm({
     schema: z.object({ rating, slope }),
     initial: { rating: String(tee.rating ?? ''), slope: String(tee.slope ?? '') },
-    toInput: (typed) => ({ rating: numberIn(typed.rating), slope: numberIn(typed.slope) }),
+    toInput: (typed) => ({ rating: readDecimal(typed.rating), slope: readDecimal(typed.slope) }),
     async onSubmit(figures) {
       await api.patch(`/rounds/${roundId}`, { rating: { teeSetId: tee.id, ...figures } });
       await refreshRound(roundId);

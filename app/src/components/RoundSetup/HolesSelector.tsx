@@ -7,6 +7,7 @@ import Field from '@/components/common/Field';
 import Notice from '@/components/common/Notice';
 import SegmentedHeader from '@/components/common/SegmentedHeader';
 import Sheet from '@/components/common/Sheet';
+import { useCramped } from '@/hooks/useCramped';
 import type { RoundForm } from '@/hooks/useRoundForm';
 import { shared } from '@/styles/shared';
 import { HOLE_CHOICES } from '@/utils/tripPlan';
@@ -20,6 +21,7 @@ export default function HolesSelector({ form }: HolesSelectorProps): ReactElemen
   const { values, errors, arrangement } = form;
   const [choosingStart, setChoosingStart] = useState(false);
   const [firstHoles] = useState(values.holes);
+  const cramped = useCramped();
   const lengthChanged = (firstHoles === 'all') !== (values.holes === 'all');
   return (
     <>
@@ -34,13 +36,13 @@ export default function HolesSelector({ form }: HolesSelectorProps): ReactElemen
       {lengthChanged && values.players.some(({ courseHandicap }) => courseHandicap !== null) && (
         <Notice tone="warning">A typed course handicap is used as it is. Check that it suits these holes.</Notice>
       )}
-      <View style={[shared.row, styles.fields]}>
+      <View style={cramped ? shared.stack : [shared.row, styles.fields]}>
         <DateField
           label="Date"
           value={values.date}
           error={errors.date}
           onChange={(date) => form.set({ date })}
-          style={shared.grow}
+          style={!cramped && shared.grow}
         />
         <Field label="Start on" error={errors.startHole}>
           <View style={styles.start}>
@@ -63,6 +65,7 @@ export default function HolesSelector({ form }: HolesSelectorProps): ReactElemen
                 label={String(startHole)}
                 accessibilityLabel={`Hole ${startHole}`}
                 exclusive
+                style={styles.hole}
                 chosen={startHole === values.startHole}
                 onPress={() => {
                   form.set({ startHole });
@@ -78,6 +81,8 @@ export default function HolesSelector({ form }: HolesSelectorProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  // Five to a row, which a 320 px phone holds with every key the same size.
+  hole: { width: '17.5%', paddingHorizontal: 0 },
   fields: { alignItems: 'flex-start' },
   start: { minHeight: 48, flexDirection: 'row' },
 });

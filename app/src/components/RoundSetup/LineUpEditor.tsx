@@ -7,6 +7,7 @@ import ChoiceChip from '@/components/common/ChoiceChip';
 import Field from '@/components/common/Field';
 import Muted from '@/components/common/Muted';
 import PillButton from '@/components/common/PillButton';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { TAP_TARGET } from '@/theme';
 import { shuffleSides, togglePlayer, withoutSpareTeams } from '@/utils/gameSetup';
@@ -21,6 +22,7 @@ interface LineUpEditorProps {
 /** Who plays a game, set by tapping names: in or out, into teams, or into an order. */
 export default function LineUpEditor({ type, players, sides, onChange }: LineUpEditorProps): ReactElement {
   const { lineUp } = rulesOf(type);
+  const cramped = useCramped(340);
   const playing = sides.flat();
   const benched = players.map(({ id }) => id).filter((id) => !playing.includes(id));
 
@@ -57,8 +59,10 @@ export default function LineUpEditor({ type, players, sides, onChange }: LineUpE
         ))
       )}
       {benched.length > 0 && <Field label="Not in this game">{chips(benched)}</Field>}
-      <View style={shared.row}>
-        <Muted style={shared.grow}>Tap a name to take them out, and again to place them.</Muted>
+      <View style={shared.wrap}>
+        <Muted style={cramped ? shared.beside : shared.grow}>
+          Tap a name to take them out, and again to place them.
+        </Muted>
         {playing.length > 2 && (
           <PillButton
             label="Shuffle"

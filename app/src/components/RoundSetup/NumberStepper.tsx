@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Field from '@/components/common/Field';
 import IconAction from '@/components/common/IconAction';
 import TextField from '@/components/common/TextField';
 import { shared } from '@/styles/shared';
+import { TAP_TARGET } from '@/theme';
 
 interface NumberStepperProps {
   label: string;
@@ -25,6 +26,7 @@ export default function NumberStepper({
   onChange,
 }: NumberStepperProps): ReactElement {
   const [typed, setTyped] = useState('');
+  const width = 64 * useWindowDimensions().fontScale;
   const valid = value >= min && value <= max;
   const stepBy = (change: number): void => onChange(Math.min(max, Math.max(min, (value || 0) + change)));
 
@@ -37,7 +39,7 @@ export default function NumberStepper({
     <Field
       label={label}
       error={valid ? undefined : `Must be a whole number from ${min} to ${max}`}
-      style={styles.field}
+      style={{ width: width + 2 * TAP_TARGET }}
     >
       <View style={[shared.row, styles.controls]}>
         <IconAction icon="minus" label={`${label}: less`} disabled={value <= min} onPress={() => stepBy(-step)} />
@@ -49,7 +51,8 @@ export default function NumberStepper({
           maxLength={6}
           value={Number.isNaN(value) ? typed : String(value)}
           onChangeText={type}
-          style={styles.input}
+          centred
+          style={{ width }}
         />
         <IconAction icon="plus" label={`${label}: more`} disabled={value >= max} onPress={() => stepBy(step)} />
       </View>
@@ -57,4 +60,4 @@ export default function NumberStepper({
   );
 }
 
-const styles = StyleSheet.create({ field: { width: 152 }, controls: { gap: 0 }, input: { width: 64 } });
+const styles = StyleSheet.create({ controls: { gap: 0 } });

@@ -1,4 +1,4 @@
-import { formatHandicap, parseHandicap } from '@golf/core/handicap/handicapText';
+import { formatHandicap } from '@golf/core/handicap/handicapText';
 import { text } from '@golf/core/schemas/common';
 import type { TeeSet } from '@golf/core/schemas/course';
 import type { ReactElement } from 'react';
@@ -13,6 +13,7 @@ import TextField from '@/components/common/TextField';
 import { useForm } from '@/hooks/useForm';
 import { shared } from '@/styles/shared';
 import type { DraftPlayer } from '@/utils/roundDraft';
+import { typedHandicap } from '@/utils/typedHandicap';
 import HandicapField from './HandicapField';
 
 interface PlayerDialogProps {
@@ -28,11 +29,7 @@ const playerDetails = z.object({
   name: text(1, 40),
   teeSetId: z.string().nullable(),
   withdrawn: z.boolean(),
-  courseHandicap: z.string().transform((typed, context) => {
-    const { value, problem } = parseHandicap(typed, 'course');
-    if (problem) context.addIssue(problem);
-    return value;
-  }),
+  courseHandicap: typedHandicap('course'),
 });
 
 /** What is rarely changed about one player: a guest's name, their own tee, a course handicap and a withdrawal. */

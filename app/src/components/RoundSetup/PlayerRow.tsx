@@ -1,10 +1,11 @@
 import { formatHandicap, parseHandicap } from '@golf/core/handicap/handicapText';
 import type { RoundPlayer } from '@golf/core/schemas/round';
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import IconAction from '@/components/common/IconAction';
 import Muted from '@/components/common/Muted';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { spacing, useAppTheme } from '@/theme';
 import type { DraftPlayer } from '@/utils/roundDraft';
@@ -26,21 +27,29 @@ export default function PlayerRow(props: PlayerRowProps): ReactElement {
   const { player, indexText, courseHandicap, teeName, onTypeIndex, onOpen, onRemove } = props;
   const { colors } = useAppTheme();
   const [typing, setTyping] = useState(false);
+  const cramped = useCramped();
+  const width = 64 * useWindowDimensions().fontScale;
   const problem = typing ? null : parseHandicap(indexText).problem;
   const details = [
     player.withdrawn && 'Withdrawn',
     !player.userId && 'Guest',
     teeName && `${teeName} tee`,
-    courseHandicap === null ? 'No handicap' : `Plays off ${formatHandicap(courseHandicap, 'course')}`,
+    courseHandicap === null ? 'No handicap' : `Plays\u00a0off\u00a0${formatHandicap(courseHandicap, 'course')}`,
   ];
   return (
     <View>
-      <View style={[shared.row, styles.row]}>
+      <View style={[shared.row, styles.row, cramped && styles.stacked]}>
         <Pressable
           role="button"
           accessibilityHint="Opens their tee and course handicap"
           onPress={onOpen}
-          style={({ pressed }) => [shared.row, shared.grow, styles.name, pressed && shared.pressed]}
+          style={({ pressed }) => [
+            shared.row,
+            shared.grow,
+            styles.name,
+            cramped && styles.wholeLine,
+            pressed && shared.pressed,
+          ]}
         >
           <View style={shared.grow}>
             <Text variant="bodyLarge" numberOfLines={2} style={shared.bold}>
@@ -50,6 +59,7 @@ export default function PlayerRow(props: PlayerRowProps): ReactElement {
           </View>
           <Icon source="pencil-outline" size={18} color={colors.onSurfaceVariant} />
         </Pressable>
+        {cramped && <Muted style={styles.label}>Index</Muted>}
         <HandicapField
           label={`Handicap index for ${player.name}`}
           hideLabel
@@ -59,7 +69,8 @@ export default function PlayerRow(props: PlayerRowProps): ReactElement {
           onChangeText={onTypeIndex}
           onFocus={() => setTyping(true)}
           onBlur={() => setTyping(false)}
-          style={styles.index}
+          centred
+          style={{ width }}
         />
         <IconAction icon="close" label={`Remove ${player.name}`} color={colors.error} onPress={onRemove} />
       </View>
@@ -75,5 +86,7 @@ export default function PlayerRow(props: PlayerRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: 0, marginRight: -spacing.md },
   name: { minHeight: 48, paddingRight: spacing.md },
-  index: { width: 72 },
+  label: { flexGrow: 1 },
+  stacked: { flexWrap: 'wrap' },
+  wholeLine: { flexBasis: '100%' },
 });

@@ -1,11 +1,12 @@
 import { MAX_PLAYERS } from '@golf/core/limits';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import ChoiceChip from '@/components/common/ChoiceChip';
 import Field from '@/components/common/Field';
 import Notice from '@/components/common/Notice';
 import PillButton from '@/components/common/PillButton';
 import TextField from '@/components/common/TextField';
+import { useCramped } from '@/hooks/useCramped';
 import type { RoundForm } from '@/hooks/useRoundForm';
 import { shared } from '@/styles/shared';
 import { seatCandidate, type Candidate, type DraftPlayer } from '@/utils/roundDraft';
@@ -31,6 +32,7 @@ export default function PlayerSelector({ form, candidates }: PlayerSelectorProps
   const { players, guestName } = form.values;
   const [showAll, setShowAll] = useState(false);
   const [refusal, setRefusal] = useState<string>();
+  const cramped = useCramped();
   const full = players.length >= MAX_PLAYERS;
   const matches = candidates.filter(
     (candidate) => !isSeated(candidate, players) && plain(candidate.name).includes(plain(guestName)),
@@ -49,10 +51,17 @@ export default function PlayerSelector({ form, candidates }: PlayerSelectorProps
     else seat(matches.find((known) => !known.userId && plain(known.name) === plain(name)) ?? { name });
   }
 
+  /** The return key takes a friend's whole name to mean that friend, whose phone then gets the card. */
+  function submit(): void {
+    const [friend, namesake] = matches.filter(({ userId, name }) => userId && plain(name) === plain(guestName));
+    if (friend && !namesake) seat(friend);
+    else addGuest();
+  }
+
   return (
     <>
       <Field label="Add a friend or a guest" error={refusal ?? form.errors.guestName}>
-        <View style={shared.row}>
+        <View style={cramped ? shared.stack : shared.row}>
           <TextField
             label="Player's name"
             hideLabel
@@ -69,10 +78,10 @@ export default function PlayerSelector({ form, candidates }: PlayerSelectorProps
               setRefusal(undefined);
               form.set({ guestName: text });
             }}
-            onSubmitEditing={full ? undefined : addGuest}
-            style={shared.grow}
+            onSubmitEditing={full ? undefined : submit}
+            style={!cramped && shared.grow}
           />
-          <PillButton label="Add guest" tone="tonal" disabled={full} onPress={addGuest} style={styles.add} />
+          <PillButton label="Add guest" tone="tonal" disabled={full} onPress={addGuest} />
         </View>
       </Field>
       {full && <Notice>A round holds at most {MAX_PLAYERS} players.</Notice>}
@@ -99,5 +108,3 @@ export default function PlayerSelector({ form, candidates }: PlayerSelectorProps
     </>
   );
 }
-
-const styles = StyleSheet.create({ add: { maxWidth: '45%' } });

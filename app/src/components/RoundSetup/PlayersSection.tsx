@@ -5,8 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '@/components/common/Card';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
+import Muted from '@/components/common/Muted';
 import Notice from '@/components/common/Notice';
 import SectionTitle from '@/components/common/SectionTitle';
+import { useCramped } from '@/hooks/useCramped';
 import type { RoundForm } from '@/hooks/useRoundForm';
 import { spacing } from '@/theme';
 import { shownIndex, withoutPlayer, type Candidate, type DraftPlayer } from '@/utils/roundDraft';
@@ -27,6 +29,7 @@ export default function PlayersSection({ form, candidates, scores, onDropScores 
   const { players, teeSetId } = form.values;
   const [editing, setEditing] = useState<DraftPlayer | null>(null);
   const [removing, setRemoving] = useState<DraftPlayer | null>(null);
+  const cramped = useCramped();
   const tees = form.course?.teeSets ?? [];
   const scoreCount = ({ id }: DraftPlayer): number => filledCells({ scores: scores ?? [] }, id).size;
   const remove = ({ id }: DraftPlayer): void => form.set(withoutPlayer(form.values, id));
@@ -40,6 +43,11 @@ export default function PlayersSection({ form, candidates, scores, onDropScores 
         <Notice tone="warning">A round needs at least one player.</Notice>
       ) : (
         <Card style={styles.card}>
+          {!cramped && (
+            <Muted aria-hidden style={styles.heading}>
+              Handicap index
+            </Muted>
+          )}
           {players.map((player, at) => (
             <PlayerRow
               key={player.id}
@@ -83,4 +91,7 @@ export default function PlayersSection({ form, candidates, scores, onDropScores 
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  heading: { alignSelf: 'flex-end', marginBottom: -spacing.sm, fontSize: 12 },
+});

@@ -1,8 +1,6 @@
 import { profileChange } from '@golf/core/schemas/account';
 import type { ReactElement } from 'react';
-import Notice from '@/components/common/Notice';
-import PillButton from '@/components/common/PillButton';
-import Sheet from '@/components/common/Sheet';
+import FormDialog from '@/components/common/FormDialog';
 import TextField from '@/components/common/TextField';
 import { useForm } from '@/hooks/useForm';
 import { changeProfile } from '@/services/api/profile';
@@ -19,22 +17,17 @@ export default function NameDialog({ onDismiss }: NameDialogProps): ReactElement
     initial: { displayName },
     onSubmit: (change) => changeProfile(change).then(onDismiss),
   });
-  const save = (): void => void form.submit();
+
   return (
-    <Sheet
-      visible
-      title="Your name"
-      onDismiss={onDismiss}
-      footer={<PillButton label="Save" busy={form.submitting} onPress={save} />}
-    >
+    <FormDialog title="Your name" form={form} submitLabel="Save" onDismiss={onDismiss}>
       <TextField
         label="Display name"
         hint="Friends find you by it."
         autoFocus
-        onSubmitEditing={save}
+        autoCapitalize="words"
+        onSubmitEditing={() => void form.submit()}
         {...form.text('displayName')}
       />
-      {form.error && !form.errors.displayName && <Notice tone="error">{form.error}</Notice>}
-    </Sheet>
+    </FormDialog>
   );
 }

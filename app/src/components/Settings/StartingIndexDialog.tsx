@@ -1,9 +1,13 @@
-import { formatHandicap, parseHandicap } from '@golf/core/handicap/handicapText';
-import { useState, type ReactElement } from 'react';
-import ConfirmDialog from '@/components/common/ConfirmDialog';
-import TextField from '@/components/common/TextField';
+import { formatHandicap } from '@golf/core/handicap/handicapText';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import FormDialog from '@/components/common/FormDialog';
+import Muted from '@/components/common/Muted';
+import HandicapField from '@/components/RoundSetup/HandicapField';
+import { useForm } from '@/hooks/useForm';
 import { changeProfile } from '@/services/api/profile';
 import { useMe } from '@/stores/session';
+import { typedHandicap } from '@/utils/typedHandicap';
 
 interface StartingIndexDialogProps {
   onDismiss: () => void;
@@ -11,29 +15,22 @@ interface StartingIndexDialogProps {
 
 export default function StartingIndexDialog({ onDismiss }: StartingIndexDialogProps): ReactElement {
   const { startingIndex } = useMe();
-  const [typed, setTyped] = useState(startingIndex === null ? '' : formatHandicap(startingIndex));
-  const { value, problem } = parseHandicap(typed);
-  // "12." and "+" are on their way to being right.
-  const unfinished = /^\+?(\d+[.,])?$/.test(typed);
+  const form = useForm({
+    schema: z.object({ startingIndex: typedHandicap('index') }),
+    initial: { startingIndex: startingIndex === null ? '' : formatHandicap(startingIndex) },
+    onSubmit: (change) => changeProfile(change).then(onDismiss),
+  });
+
   return (
-    <ConfirmDialog
-      visible
-      title="Starting index"
-      message="You play off this until three full rounds on rated tees give you an index here."
-      confirmLabel="Save"
-      confirmDisabled={problem !== null}
-      onConfirm={() => changeProfile({ startingIndex: value })}
-      onDismiss={onDismiss}
-    >
-      <TextField
+    <FormDialog title="Starting index" form={form} submitLabel="Save" onDismiss={onDismiss}>
+      <Muted>You play off this until three full rounds on rated tees give you an index here.</Muted>
+      <HandicapField
         label="Handicap index"
         hint="Such as 12.4, or +2.1. Leave it empty for none."
-        keyboardType="numbers-and-punctuation"
         autoFocus
-        value={typed}
-        error={problem && !unfinished ? problem : undefined}
-        onChangeText={setTyped}
+        onSubmitEditing={() => void form.submit()}
+        {...form.text('startingIndex')}
       />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

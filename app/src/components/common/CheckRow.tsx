@@ -4,6 +4,7 @@ import { Icon, Text } from 'react-native-paper';
 import { shared } from '@/styles/shared';
 import { spacing, TAP_TARGET, useAppTheme } from '@/theme';
 import Muted from './Muted';
+import { pressOnSpace } from './pressOnSpace';
 
 interface CheckRowProps {
   label: string;
@@ -15,13 +16,15 @@ interface CheckRowProps {
 /** A checkbox whose whole row is the target. */
 export default function CheckRow({ label, detail, checked, onChange }: CheckRowProps): ReactElement {
   const { colors } = useAppTheme();
+  const toggle = (): void => onChange(!checked);
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={detail}
-      onPress={() => onChange(!checked)}
+      onPress={toggle}
+      {...pressOnSpace(toggle)}
       style={({ pressed }) => [shared.row, styles.row, pressed && shared.pressed]}
     >
       <Icon

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { shared } from '@/styles/shared';
 import { radius, spacing, TAP_TARGET, useAppTheme } from '@/theme';
+import { pressOnSpace } from './pressOnSpace';
 
 interface ChoiceChipProps {
   label: string;
@@ -13,10 +14,11 @@ interface ChoiceChipProps {
   icon?: string;
   disabled?: boolean;
   accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 export default function ChoiceChip(props: ChoiceChipProps): ReactElement {
-  const { label, onPress, chosen, exclusive, icon, disabled, accessibilityLabel } = props;
+  const { label, onPress, chosen, exclusive, icon, disabled, accessibilityLabel, style } = props;
   const { colors } = useAppTheme();
   const ink = disabled ? colors.onSurfaceDisabled : chosen ? colors.onChip : colors.onSurface;
   return (
@@ -26,16 +28,18 @@ export default function ChoiceChip(props: ChoiceChipProps): ReactElement {
       aria-label={accessibilityLabel ?? label}
       disabled={disabled}
       onPress={onPress}
+      {...(chosen !== undefined && !disabled && pressOnSpace(onPress))}
       style={({ pressed }) => [
         styles.chip,
         chosen
           ? { backgroundColor: colors.chip, borderColor: colors.chip }
           : { backgroundColor: colors.surface, borderColor: disabled ? colors.outlineVariant : colors.outline },
         pressed && shared.pressed,
+        style,
       ]}
     >
       {icon && <Icon source={icon} size={18} color={ink} />}
-      <Text variant="labelLarge" numberOfLines={1} style={[styles.label, { color: ink }]}>
+      <Text variant="labelLarge" numberOfLines={2} style={[styles.label, { color: ink }]}>
         {label}
       </Text>
     </Pressable>
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.chip,
   },

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import ConfirmDialog from './ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 import Notice from './Notice';
 import PillButton from './PillButton';
 import Sheet from './Sheet';
@@ -29,15 +29,7 @@ export default function FormDialog({ title, form, submitLabel, onDismiss, childr
       }
     >
       {children}
-      <ConfirmDialog
-        visible={leaving}
-        title="Discard what you entered?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        danger
-        onConfirm={onDismiss}
-        onDismiss={() => setLeaving(false)}
-      />
+      <DiscardDialog visible={leaving} onConfirm={onDismiss} onDismiss={() => setLeaving(false)} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { NavigationContext, type NavigationAction } from '@react-navigation/native';
 import { useContext, useEffect, useState, type ReactElement } from 'react';
-import ConfirmDialog from './ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 import Notice from './Notice';
 import PillButton, { type PillButtonProps } from './PillButton';
 import ScreenLayout, { type ScreenLayoutProps } from './ScreenLayout';
@@ -38,18 +38,19 @@ export default function FormLayout(props: FormLayoutProps): ReactElement {
         <>
           {form.error ? <Notice tone="error">{form.error}</Notice> : null}
           {footer}
-          <PillButton label={submitLabel} tone={submitTone} disabled={submitDisabled} busy={form.submitting} onPress={() => form.submit()} />
+          <PillButton
+            label={submitLabel}
+            tone={submitTone}
+            disabled={submitDisabled}
+            busy={form.submitting}
+            onPress={() => form.submit()}
+          />
         </>
       }
     >
       <ScrollBody>{children}</ScrollBody>
-      <ConfirmDialog
+      <DiscardDialog
         visible={leaving !== null}
-        title="Discard your changes?"
-        message="What you entered has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        danger
         onConfirm={() => leaving && navigation?.dispatch(leaving)}
         onDismiss={() => setLeaving(null)}
       />

@@ -21,17 +21,22 @@ export default function Notice({ children, tone = 'info', icon, action }: Notice
     error: { ground: colors.errorContainer, color: colors.onErrorContainer, symbol: 'alert-circle-outline' },
   }[tone];
   return (
-    <View role={tone === 'error' ? 'alert' : 'status'} style={[shared.row, styles.notice, { backgroundColor: ground }]}>
-      <Icon source={icon ?? symbol} size={20} color={color} />
-      <Text variant="bodyMedium" style={[shared.grow, { color }]}>
-        {children}
-      </Text>
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[shared.wrap, styles.notice, { backgroundColor: ground }]}
+    >
+      <View style={[shared.row, shared.beside]}>
+        <Icon source={icon ?? symbol} size={20} color={color} />
+        <Text variant="bodyMedium" style={[shared.beside, { color }]}>
+          {children}
+        </Text>
+      </View>
       {action && <PillButton tone="plain" style={styles.action} {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: 12 },
-  action: { maxWidth: '45%', marginVertical: -10, marginRight: -spacing.sm },
+  notice: { justifyContent: 'flex-end', paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: 12 },
+  action: { maxWidth: '100%', marginVertical: -10, marginRight: -spacing.sm },
 });

@@ -24,10 +24,21 @@ export default function ScreenHeader({ title, subtitle, actions = [] }: ScreenHe
     <View style={[styles.header, !stacked && styles.tabHeader]}>
       {stacked && <IconAction icon="arrow-left" label="Back" onPress={goBack} />}
       <View style={shared.grow}>
-        <Text role="heading" aria-level={1} variant="titleLarge" numberOfLines={1} style={stacked ? styles.title : styles.tabTitle}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="titleLarge"
+          numberOfLines={stacked ? 2 : 1}
+          maxFontSizeMultiplier={1.3}
+          style={stacked ? styles.title : styles.tabTitle}
+        >
           {title}
         </Text>
-        {subtitle ? <Muted numberOfLines={1}>{subtitle}</Muted> : null}
+        {subtitle ? (
+          <Muted numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Muted>
+        ) : null}
       </View>
       {!online && (
         <View role="status" style={[styles.offline, { backgroundColor: colors.tertiaryContainer }]}>
@@ -43,7 +54,14 @@ export default function ScreenHeader({ title, subtitle, actions = [] }: ScreenHe
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 6, paddingVertical: spacing.xs },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xs,
+  },
   tabHeader: { paddingLeft: spacing.lg, paddingTop: spacing.md },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   tabTitle: { fontSize: 28, lineHeight: 36, fontWeight: '700' },

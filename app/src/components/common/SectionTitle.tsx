@@ -12,8 +12,8 @@ interface SectionTitleProps {
 
 export default function SectionTitle({ children, action }: SectionTitleProps): ReactElement {
   return (
-    <View style={[shared.row, styles.section]}>
-      <Text role="heading" aria-level={2} variant="titleMedium" style={[shared.grow, styles.title]}>
+    <View style={[shared.wrap, styles.section]}>
+      <Text role="heading" aria-level={2} variant="titleMedium" style={[shared.beside, styles.title]}>
         {children}
       </Text>
       {action && <PillButton tone="plain" style={styles.action} {...action} />}
@@ -22,7 +22,7 @@ export default function SectionTitle({ children, action }: SectionTitleProps): R
 }
 
 const styles = StyleSheet.create({
-  section: { marginTop: spacing.md },
+  section: { marginTop: spacing.md, justifyContent: 'flex-end' },
   title: { fontSize: 19, lineHeight: 26, fontWeight: '700' },
-  action: { marginVertical: -9, marginRight: -spacing.sm },
+  action: { maxWidth: '100%', marginVertical: -9, marginRight: -spacing.sm },
 });

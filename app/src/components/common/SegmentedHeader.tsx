@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from 'react-native-paper';
+import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { spacing, TAP_TARGET, useAppTheme } from '@/theme';
+import { pressOnSpace } from './pressOnSpace';
 
 export interface Segment<Value> {
   value: Value;
@@ -20,10 +22,16 @@ interface SegmentedHeaderProps<Value> {
 }
 
 /** Two to five siblings, one of them chosen. With more than three, icons sit above their labels. */
-export default function SegmentedHeader<Value extends string | number>(props: SegmentedHeaderProps<Value>): ReactElement {
+export default function SegmentedHeader<Value extends string | number>(
+  props: SegmentedHeaderProps<Value>,
+): ReactElement {
   const { segments, value, onChange, choiceLabel, disabled } = props;
   const { colors } = useAppTheme();
   const crowded = segments.length > 3;
+  const cramped = useCramped();
+  // The labels share one row, so under large text they grow only a little, and an icon beside one gives way.
+  const largest = crowded ? (cramped ? 1.05 : 1.3) : 1.4;
+  const showsIcons = crowded || !cramped;
   return (
     <View
       role={choiceLabel ? 'radiogroup' : 'tablist'}
@@ -32,6 +40,7 @@ export default function SegmentedHeader<Value extends string | number>(props: Se
     >
       {segments.map((segment) => {
         const chosen = segment.value === value;
+        const choose = (): void => onChange(segment.value);
         const color = chosen ? colors.onChip : colors.onSurfaceVariant;
         return (
           <Pressable
@@ -39,15 +48,20 @@ export default function SegmentedHeader<Value extends string | number>(props: Se
             {...(choiceLabel ? { role: 'radio', 'aria-checked': chosen } : { role: 'tab', 'aria-selected': chosen })}
             aria-label={segment.label}
             disabled={disabled}
-            onPress={() => onChange(segment.value)}
+            onPress={choose}
+            {...(!disabled && pressOnSpace(choose))}
             style={({ pressed }) => [
               styles.segment,
               crowded && styles.stacked,
               (chosen || pressed) && { backgroundColor: chosen ? colors.chip : colors.pressed },
             ]}
           >
-            {segment.icon && <Icon source={segment.icon} size={18} color={color} />}
-            <Text numberOfLines={1} maxFontSizeMultiplier={1.4} style={[styles.label, crowded && styles.small, { color }]}>
+            {segment.icon && showsIcons && <Icon source={segment.icon} size={18} color={color} />}
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={largest}
+              style={[styles.label, crowded && styles.small, { color }]}
+            >
               {segment.label}
             </Text>
           </Pressable>
@@ -71,7 +85,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: 14,
   },
-  stacked: { flexDirection: 'column', gap: 2, paddingVertical: 6 },
+  stacked: { flexDirection: 'column', gap: 2, paddingVertical: 6, paddingHorizontal: 2 },
   label: { flexShrink: 1, fontSize: 14, fontWeight: '600' },
   small: { fontSize: 12 },
 });

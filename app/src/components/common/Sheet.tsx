@@ -42,7 +42,13 @@ export default function Sheet({ visible, title, onDismiss, children, footer, tal
             ]}
           >
             <View style={[shared.row, styles.header]}>
-              <Text role="heading" aria-level={2} variant="titleLarge" style={[shared.grow, styles.title]}>
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="titleLarge"
+                maxFontSizeMultiplier={1.4}
+                style={[shared.grow, styles.title]}
+              >
                 {title}
               </Text>
               <IconAction icon="close" label="Close" onPress={onDismiss} />
@@ -77,5 +83,5 @@ const styles = StyleSheet.create({
   header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingTop: spacing.md },
   title: { fontSize: 20, fontWeight: '700' },
   content: { paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });

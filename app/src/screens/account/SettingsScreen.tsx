@@ -1,3 +1,4 @@
+import { countryName } from '@golf/core/countries';
 import { formatHandicap } from '@golf/core/handicap/handicapText';
 import type { Units } from '@golf/core/schemas/account';
 import { useMutation } from '@tanstack/react-query';
@@ -8,10 +9,11 @@ import ListRow from '@/components/common/ListRow';
 import SectionTitle from '@/components/common/SectionTitle';
 import SegmentedHeader, { type Segment } from '@/components/common/SegmentedHeader';
 import VisibilitySelector from '@/components/common/VisibilitySelector';
-import DataDownloadButton from '@/components/Player/DataDownloadButton';
+import CountryDialog from '@/components/Settings/CountryDialog';
+import DataDownloadRow from '@/components/Settings/DataDownloadRow';
 import NameDialog from '@/components/Settings/NameDialog';
 import PermissionsCard from '@/components/Settings/PermissionsCard';
-import SignOutRow from '@/components/Settings/SignOutRow';
+import SignOutRows from '@/components/Settings/SignOutRows';
 import StartingIndexDialog from '@/components/Settings/StartingIndexDialog';
 import type { ScreenProps } from '@/navigation/types';
 import { changeProfile } from '@/services/api/profile';
@@ -34,13 +36,19 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
   // One scope sends quick changes in order.
   const change = useMutation({ mutationFn: changeProfile, onError: showError, scope: { id: 'profile' } });
   const shown = { ...me, ...(change.isPending && change.variables) };
-  const [editing, setEditing] = useState<'name' | 'index' | null>(null);
+  const [editing, setEditing] = useState<'name' | 'country' | 'index' | null>(null);
   const close = (): void => setEditing(null);
 
   return (
     <DetailLayout title="Settings">
       <Card>
         <ListRow icon="account-outline" title="Name" detail={me.displayName} onPress={() => setEditing('name')} />
+        <ListRow
+          icon="earth"
+          title="Home country"
+          detail={shown.country ? countryName(shown.country) : undefined}
+          onPress={() => setEditing('country')}
+        />
         <ListRow
           icon="golf-tee"
           title="Starting index"
@@ -76,8 +84,8 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           detail="Your data is not sold"
           onPress={() => navigation.navigate('Privacy')}
         />
-        <DataDownloadButton />
-        <SignOutRow />
+        <DataDownloadRow />
+        <SignOutRows />
         <ListRow
           icon="delete-outline"
           title="Delete account"
@@ -87,6 +95,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
       </Card>
 
       {editing === 'name' && <NameDialog onDismiss={close} />}
+      {editing === 'country' && <CountryDialog onChoose={(country) => change.mutate({ country })} onDismiss={close} />}
       {editing === 'index' && <StartingIndexDialog onDismiss={close} />}
     </DetailLayout>
   );

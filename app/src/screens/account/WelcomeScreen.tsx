@@ -1,13 +1,15 @@
-import { profileChange, type Me } from '@golf/core/schemas/account';
+import { countryName } from '@golf/core/countries';
+import { profileChange } from '@golf/core/schemas/account';
 import { getLocales } from 'expo-localization';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Text } from 'react-native-paper';
-import CountrySelector from '@/components/common/CountrySelector';
 import FormLayout from '@/components/common/FormLayout';
+import SelectorField from '@/components/common/SelectorField';
 import TextField from '@/components/common/TextField';
+import CountryDialog from '@/components/Settings/CountryDialog';
 import { useForm } from '@/hooks/useForm';
-import { api } from '@/services/api/client';
-import { setUser, signOut, useMe } from '@/stores/session';
+import { changeProfile } from '@/services/api/profile';
+import { signOut, useMe } from '@/stores/session';
 
 const introduction = profileChange.pick({ displayName: true, country: true });
 
@@ -18,10 +20,11 @@ function phoneCountry(): string {
 
 export default function WelcomeScreen(): ReactElement {
   const { displayName } = useMe();
+  const [choosingCountry, setChoosingCountry] = useState(false);
   const form = useForm({
     schema: introduction,
     initial: () => ({ displayName, country: phoneCountry() }),
-    onSubmit: async (change) => setUser((await api.patch<Me>('/me', change)).data),
+    onSubmit: changeProfile,
   });
 
   return (
@@ -42,12 +45,17 @@ export default function WelcomeScreen(): ReactElement {
         returnKeyType="done"
         {...form.text('displayName')}
       />
-      <CountrySelector
+      <SelectorField
+        icon="earth"
         label="Home country"
-        value={form.values.country}
+        value={form.values.country ? countryName(form.values.country) : undefined}
+        placeholder="Choose a country"
         error={form.errors.country}
-        onChange={(country) => form.set({ country })}
+        onPress={() => setChoosingCountry(true)}
       />
+      {choosingCountry && (
+        <CountryDialog onChoose={(country) => form.set({ country })} onDismiss={() => setChoosingCountry(false)} />
+      )}
     </FormLayout>
   );
 }

@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import type { Visibility } from '@golf/core/schemas/common';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { figuresOf, KINDS, VISIBILITY_HINTS } from '@/components/Activity/describe';
 import Figures from '@/components/Activity/Figures';
@@ -7,10 +8,10 @@ import ConfirmDialog from '@/components/common/ConfirmDialog';
 import DetailLayout from '@/components/common/DetailLayout';
 import SectionTitle from '@/components/common/SectionTitle';
 import VisibilitySelector from '@/components/common/VisibilitySelector';
+import { useAction } from '@/hooks/useAction';
 import { goBack } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/types';
 import { activityQuery, deleteActivity, shareActivity } from '@/services/api/activities';
-import { showError } from '@/services/toast';
 import { useMe } from '@/stores/session';
 import { formatInstant } from '@/utils/dates';
 
@@ -18,7 +19,7 @@ export default function ActivityScreen({ route }: ScreenProps<'Activity'>): Reac
   const { activityId } = route.params;
   const me = useMe();
   const query = useQuery(activityQuery(activityId));
-  const share = useMutation({ mutationFn: shareActivity, onError: showError });
+  const share = useAction((visibility: Visibility) => shareActivity(activityId, visibility));
   const [deleting, setDeleting] = useState(false);
   const own = query.data?.userId === me.id;
 
@@ -41,7 +42,7 @@ export default function ActivityScreen({ route }: ScreenProps<'Activity'>): Reac
                 value={activity.visibility}
                 hints={VISIBILITY_HINTS}
                 disabled={share.isPending}
-                onChange={(visibility) => share.mutate({ activityId, visibility })}
+                onChange={share.mutate}
               />
             </>
           )}

@@ -1,7 +1,7 @@
 import { pathOf } from '@golf/core/activities/track';
 import { useMutation } from '@tanstack/react-query';
 import { isRunningInExpoGo } from 'expo';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { KINDS, trackFigures, VISIBILITY_HINTS } from '@/components/Activity/describe';
 import Figures from '@/components/Activity/Figures';
@@ -14,6 +14,7 @@ import Muted from '@/components/common/Muted';
 import Notice from '@/components/common/Notice';
 import SectionTitle from '@/components/common/SectionTitle';
 import VisibilitySelector from '@/components/common/VisibilitySelector';
+import { useNow } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/types';
 import { saveActivity } from '@/services/api/activities';
 import { messageOf } from '@/services/api/client';
@@ -27,19 +28,10 @@ const LOCKED_SCREEN =
       ? 'Keep the app open. Expo Go stops tracking while the screen is locked.'
       : 'Tracking goes on while the screen is locked.';
 
-function useNow(): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
-
 export default function TrackActivityScreen({ navigation }: ScreenProps<'TrackActivity'>): ReactElement {
   const me = useMe();
   const { outing, track, problem } = useTracking();
-  const now = useNow();
+  const now = useNow(1000);
   const path = useMemo(() => pathOf(track), [track]);
   const drawing = useMemo(() => path && <PathCard path={path} />, [path]);
   const [visibility, setVisibility] = useState(me.defaultVisibility);

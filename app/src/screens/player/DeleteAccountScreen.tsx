@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import Card from '@/components/common/Card';
 import FormLayout from '@/components/common/FormLayout';
 import TextField from '@/components/common/TextField';
-import DataDownloadButton from '@/components/Player/DataDownloadButton';
+import DataDownloadRow from '@/components/Settings/DataDownloadRow';
 import { messageOf } from '@/services/api/client';
 import { deleteAccount } from '@/services/myData/deleteAccount';
 import { showToast } from '@/services/toast';
@@ -36,7 +36,7 @@ export default function DeleteAccountScreen(): ReactElement {
         deleted.
       </Text>
       <Card>
-        <DataDownloadButton />
+        <DataDownloadRow />
       </Card>
       <TextField
         label={`Type ${CONFIRMATION} to confirm`}

@@ -23,13 +23,7 @@ export function saveActivity(activity: ActivityInput): void {
   );
 }
 
-export async function shareActivity({
-  activityId,
-  visibility,
-}: {
-  activityId: string;
-  visibility: Visibility;
-}): Promise<void> {
+export async function shareActivity(activityId: string, visibility: Visibility): Promise<void> {
   const { data } = await api.patch<Activity>(`/activities/${activityId}`, { visibility });
   queryClient.setQueryData(activityQuery(activityId).queryKey, data);
   refreshLists();

@@ -1,5 +1,5 @@
 import type { Me, ProfileChange } from '@golf/core/schemas/account';
-import { setUser } from '@/stores/session';
+import { setUser, signOut } from '@/stores/session';
 import { api } from './client';
 import { queryClient } from './queryClient';
 
@@ -9,4 +9,10 @@ export async function changeProfile(change: ProfileChange): Promise<void> {
   await queryClient.cancelQueries({ queryKey: ['me'], exact: true });
   await setUser(data);
   void queryClient.invalidateQueries();
+}
+
+/** Unlike a plain sign-out, it fails with no signal, since the other devices would stay signed in. */
+export async function signOutEverywhere(): Promise<void> {
+  await api.delete('/auth/sessions');
+  await signOut();
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import Field, { type FieldProps } from '@/components/common/Field';
-import Muted from '@/components/common/Muted';
+import Field, { type FieldProps } from './Field';
+import Muted from './Muted';
 import { shared } from '@/styles/shared';
 import { useInputStyle } from '@/styles/useInputStyle';
 import { spacing, useAppTheme } from '@/theme';
@@ -36,7 +36,7 @@ export default function SelectorField({
       >
         <Icon source={icon} size={22} color={colors.primary} />
         <View style={shared.grow}>
-          <Text variant="bodyLarge" style={!value && { color: colors.onSurfaceVariant }}>
+          <Text variant="bodyLarge" style={!value && { color: colors.placeholder }}>
             {value ?? placeholder}
           </Text>
           {detail ? <Muted>{detail}</Muted> : null}

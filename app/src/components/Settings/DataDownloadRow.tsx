@@ -1,17 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import ListRow from '@/components/common/ListRow';
+import { useAction } from '@/hooks/useAction';
 import { withArchive } from '@/services/myData/archive';
 import { shareFile } from '@/services/storage/shareFile';
-import { showError } from '@/services/toast';
 import { today } from '@/utils/dates';
 
-export default function DataDownloadButton(): ReactElement {
-  const download = useMutation({
-    mutationFn: () =>
-      withArchive((uri) => shareFile({ name: `golf-data-${today()}.zip`, mimeType: 'application/zip', uri })),
-    onError: (error) => showError(error),
-  });
+export default function DataDownloadRow(): ReactElement {
+  const download = useAction(() =>
+    withArchive((uri) => shareFile({ name: `golf-data-${today()}.zip`, mimeType: 'application/zip', uri })),
+  );
   return (
     <ListRow
       icon="download-outline"
