@@ -123,13 +123,16 @@ function cardModel(round: Round, view: CardView): CardModel {
   };
 }
 
+/** Outlives a selector, so that a change of view, as when the user's bests arrive, redraws only the cells it changes. */
+let lastModel: CardModel | undefined;
+
 /** Works the model out once for each change to the round, however many rows ask, and keeps its unchanged parts. */
 export function cardSelector(roundId: string, view: CardView): CardSelector {
   let drawn: Round | undefined;
   let model: CardModel = { holes: {}, nines: [], totals: [] };
   return ({ rounds }) => {
     const round = rounds[roundId];
-    if (round && round !== drawn) model = replaceEqualDeep(model, cardModel(round, view));
+    if (round && round !== drawn) model = lastModel = replaceEqualDeep(lastModel, cardModel(round, view));
     drawn = round;
     return model;
   };

@@ -13,7 +13,7 @@ export default function RoundListScreen({ navigation }: ScreenProps<'RoundList'>
       query={useRoundList()}
       add={{ label: 'New round', onPress: () => navigation.navigate('NewRound') }}
       renderItem={(round) => <RoundCard round={round} />}
-      firstRows={6}
+      firstRows={5}
       empty={{ title: 'No rounds yet — start your first' }}
     />
   );
