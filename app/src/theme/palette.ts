@@ -16,11 +16,7 @@ export const lightColors = {
   primaryContainer: brand.paleGreen,
   onPrimaryContainer: '#00210c',
   secondary: brand.midGreen,
-  onSecondary: brand.white,
-  secondaryContainer: brand.paleGreen,
-  onSecondaryContainer: '#00210c',
   tertiary: '#6b5500',
-  onTertiary: brand.white,
   tertiaryContainer: '#fff2bf',
   onTertiaryContainer: '#3d3000',
   error: '#ba1a1a',
@@ -28,7 +24,6 @@ export const lightColors = {
   errorContainer: '#ffdad6',
   onErrorContainer: '#410002',
   background: '#fafdf9',
-  onBackground: brand.ink,
   surface: brand.white,
   onSurface: brand.ink,
   surfaceVariant: '#e9f0e9',
@@ -40,7 +35,6 @@ export const lightColors = {
   outlineVariant: '#d5ddd4',
   inverseSurface: '#2e312e',
   inverseOnSurface: '#f0f1ec',
-  inversePrimary: '#8fd8a6',
   backdrop: 'rgba(10, 24, 15, 0.55)',
 
   leader: brand.gold,
@@ -77,11 +71,7 @@ export const darkColors: AppColors = {
   primaryContainer: '#12482a',
   onPrimaryContainer: brand.paleGreen,
   secondary: '#7fcb9b',
-  onSecondary: '#00391a',
-  secondaryContainer: '#23452f',
-  onSecondaryContainer: brand.paleGreen,
   tertiary: '#ecc94b',
-  onTertiary: '#3d3000',
   tertiaryContainer: '#463800',
   onTertiaryContainer: '#fff2bf',
   error: '#ffb4ab',
@@ -89,7 +79,6 @@ export const darkColors: AppColors = {
   errorContainer: '#7d1512',
   onErrorContainer: '#ffdad6',
   background: '#0f1511',
-  onBackground: '#e3e7e1',
   surface: '#1a211c',
   onSurface: '#e3e7e1',
   surfaceVariant: '#28312a',
@@ -101,7 +90,6 @@ export const darkColors: AppColors = {
   outlineVariant: '#343e36',
   inverseSurface: '#e3e7e1',
   inverseOnSurface: '#2e312e',
-  inversePrimary: brand.deepGreen,
   backdrop: 'rgba(0, 0, 0, 0.65)',
 
   leader: brand.gold,
@@ -128,22 +116,4 @@ export const darkColors: AppColors = {
   firstTeam: '#a8c8ff',
   secondTeam: '#ffb4ab',
   onTeam: brand.ink,
-};
-
-export const lightElevation = {
-  level0: 'transparent',
-  level1: '#f3f8f2',
-  level2: '#eef5ee',
-  level3: '#e9f2ea',
-  level4: '#e7f0e8',
-  level5: '#e3eee5',
-};
-
-export const darkElevation = {
-  level0: 'transparent',
-  level1: '#1a211c',
-  level2: '#1e2720',
-  level3: '#222d25',
-  level4: '#243027',
-  level5: '#27352b',
 };

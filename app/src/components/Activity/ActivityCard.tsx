@@ -49,6 +49,12 @@ export default function ActivityCard({ activity }: ActivityCardProps): ReactElem
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stacked: { flexWrap: 'wrap', rowGap: spacing.xs },
-  wholeLine: { flexBasis: '100%' },
+  wholeLine: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
   figures: { alignItems: 'flex-end' },
 });

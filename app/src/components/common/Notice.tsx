@@ -26,7 +26,10 @@ export default function Notice({ children, tone = 'info', icon, action }: Notice
       style={[shared.wrap, styles.notice, { backgroundColor: ground }]}
     >
       <View style={[shared.row, shared.beside]}>
-        <Icon source={icon ?? symbol} size={20} color={color} />
+        {/* A bare SVG shrinks beside long text in a browser. */}
+        <View>
+          <Icon source={icon ?? symbol} size={20} color={color} />
+        </View>
         <Text variant="bodyMedium" style={[shared.beside, { color }]}>
           {children}
         </Text>
