@@ -7,4 +7,9 @@ const onPath = (process.env.PATH ?? '')
 
 export const launchOptions = { executablePath: process.env.CHROMIUM_PATH ?? onPath.find(existsSync) };
 
-export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-GB', timezoneId: 'Europe/London' };
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+};

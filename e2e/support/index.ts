@@ -31,7 +31,8 @@ function watch(context: BrowserContext, faults: string[]) {
   });
   context.on('request', (request) => {
     const { protocol, hostname } = new URL(request.url());
-    if (protocol.startsWith('http') && !['127.0.0.1', 'localhost'].includes(hostname)) faults.push(`Called ${request.url()}`);
+    if (protocol.startsWith('http') && !['127.0.0.1', 'localhost'].includes(hostname))
+      faults.push(`Called ${request.url()}`);
   });
 }
 

@@ -80,7 +80,11 @@ export function useForm<Values extends object, Output>(options: FormOptions<Valu
       progress.current.edited = false;
       return true;
     } catch (error) {
-      setFailure(error instanceof ApiError && error.field ? failureOf([[error.field, error.fieldMessage]]) : { errors: {}, error: messageOf(error) });
+      setFailure(
+        error instanceof ApiError && error.field
+          ? failureOf([[error.field, error.fieldMessage]])
+          : { errors: {}, error: messageOf(error) },
+      );
       return false;
     } finally {
       progress.current.sending = false;

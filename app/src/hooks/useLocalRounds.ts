@@ -15,7 +15,10 @@ export function useLocalRounds(): Round[] {
   const navigation = useNavigation();
   const whileInFront = useCallback(
     (changed: () => void) => {
-      const stops = [useSync.subscribe(() => navigation.isFocused() && changed()), navigation.addListener('focus', changed)];
+      const stops = [
+        useSync.subscribe(() => navigation.isFocused() && changed()),
+        navigation.addListener('focus', changed),
+      ];
       return () => stops.forEach((stop) => stop());
     },
     [navigation],

@@ -7,7 +7,10 @@ import type { lazyScreens } from '@/screens/lazyScreens';
 
 type LazyScreens = typeof lazyScreens;
 
-const useChunk = create<{ data: LazyScreens | undefined; error: Error | null }>(() => ({ data: undefined, error: null }));
+const useChunk = create<{ data: LazyScreens | undefined; error: Error | null }>(() => ({
+  data: undefined,
+  error: null,
+}));
 
 /** Fetches the screens that are outside the entry bundle. A failure can be tried again. */
 export async function loadLazyScreens(): Promise<void> {

@@ -12,7 +12,13 @@ import type { TripParams } from './routes/trip';
 export type TabParams = { Home: undefined; Trips: undefined; Courses: undefined; Profile: undefined };
 export type TabName = keyof TabParams;
 
-export type LazyParams = AccountParams & ActivityParams & CourseParams & MediaParams & PlayerParams & RoundParams & TripParams;
+export type LazyParams = AccountParams &
+  ActivityParams &
+  CourseParams &
+  MediaParams &
+  PlayerParams &
+  RoundParams &
+  TripParams;
 
 export type StackParams = LazyParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -8,7 +8,8 @@ class Refusal {
   ) {}
 }
 
-export const refuse = (status: number, message = 'Refused', field?: string) => new Refusal(status, { code: 'refused', message, field });
+export const refuse = (status: number, message = 'Refused', field?: string) =>
+  new Refusal(status, { code: 'refused', message, field });
 
 /**
  * Answers requests by keys such as `GET /rounds`, with a body, a `refuse(…)` or a function of the request's body.
@@ -25,7 +26,11 @@ export function answerApi(routes: Record<string, unknown>) {
     const data = typeof answer === 'function' ? await answer(body, config) : answer;
     const response = { status: 200, statusText: '', headers: {}, config, data };
     if (!(data instanceof Refusal)) return response;
-    throw new AxiosError('Refused', AxiosError.ERR_BAD_REQUEST, config, null, { ...response, status: data.status, data: { error: data.error } });
+    throw new AxiosError('Refused', AxiosError.ERR_BAD_REQUEST, config, null, {
+      ...response,
+      status: data.status,
+      data: { error: data.error },
+    });
   };
   return requests;
 }

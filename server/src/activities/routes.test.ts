@@ -6,9 +6,23 @@ import { useServer } from '../testing/useServer';
 const server = useServer();
 
 const times = { startedAt: '2026-06-01T08:00:00.000Z', endedAt: '2026-06-01T08:30:00.000Z' };
-const path = { type: 'LineString', coordinates: [[-2.8, 56.34], [-2.81, 56.35]] };
+const path = {
+  type: 'LineString',
+  coordinates: [
+    [-2.8, 56.34],
+    [-2.81, 56.35],
+  ],
+};
 const run = (rest = {}) => ({ id: randomUUID(), type: 'running', ...times, distanceM: 5012.5, path, ...rest });
-const shoot = (rest = {}) => ({ id: randomUUID(), type: 'shooting', ...times, shots: 25, hits: 21, discipline: ' Skeet ', ...rest });
+const shoot = (rest = {}) => ({
+  id: randomUUID(),
+  type: 'shooting',
+  ...times,
+  shots: 25,
+  hits: 21,
+  discipline: ' Skeet ',
+  ...rest,
+});
 
 test("an activity takes its owner's default visibility, and repeating it does nothing", async () => {
   const ana = await server.signUp('Ana');
@@ -17,7 +31,11 @@ test("an activity takes its owner's default visibility, and repeating it does no
   expect(await ana.post('/activities', { ...body, distanceM: 1 })).toMatchObject({ distanceM: 5012.5 });
 
   await ana.patch('/me', { defaultVisibility: 'friends' });
-  expect(await ana.post('/activities', shoot())).toMatchObject({ visibility: 'friends', discipline: 'Skeet', hits: 21 });
+  expect(await ana.post('/activities', shoot())).toMatchObject({
+    visibility: 'friends',
+    discipline: 'Skeet',
+    hits: 21,
+  });
   expect((await ana.get('/activities')).items).toHaveLength(2);
 });
 
@@ -27,7 +45,8 @@ test('others see what is shared with them, never with its path, and cannot chang
   const [hidden, forFriends, open] = await Promise.all(
     ['private', 'friends', 'public'].map((visibility) => ana.post('/activities', run({ visibility }))),
   );
-  const seenBy = async (viewer) => (await viewer.get(`/activities?userId=${ana.id}`)).items.map((item) => item.visibility).sort();
+  const seenBy = async (viewer) =>
+    (await viewer.get(`/activities?userId=${ana.id}`)).items.map((item) => item.visibility).sort();
 
   expect(await seenBy(friend)).toEqual(['friends', 'public']);
   expect(await seenBy(stranger)).toEqual(['public']);

@@ -6,7 +6,13 @@ import { createActivity, deleteActivity, listActivities, readActivity, setVisibi
 export const activityRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/activities',
-    { schema: { summary: 'Activities, newest first', querystring: activityQuery, response: { 200: page(activitySummary) } } },
+    {
+      schema: {
+        summary: 'Activities, newest first',
+        querystring: activityQuery,
+        response: { 200: page(activitySummary) },
+      },
+    },
     ({ userId, query }) => listActivities(app.db, userId, query.userId ?? userId, query.cursor),
   );
 
@@ -24,7 +30,14 @@ export const activityRoutes: FastifyPluginAsyncZod = async (app) => {
 
   app.patch(
     '/activities/:id',
-    { schema: { summary: 'Change who sees an activity', params: idParams, body: activityChange, response: { 200: activity } } },
+    {
+      schema: {
+        summary: 'Change who sees an activity',
+        params: idParams,
+        body: activityChange,
+        response: { 200: activity },
+      },
+    },
     ({ userId, params, body }) => setVisibility(app.db, userId, params.id, body.visibility),
   );
 

@@ -19,7 +19,14 @@ function liftedFromKey({ cancelable, currentTarget: key, changedTouches }: Touch
  * A plain button. A pad key acts as the finger lifts, since a click comes later than that, and not at all when two
  * thumbs overlap. The mouse, the keyboard and screen readers still click.
  */
-export default function CardButton({ name, chosen, disabled, onPress, style, children }: CardButtonProps): ReactElement {
+export default function CardButton({
+  name,
+  chosen,
+  disabled,
+  onPress,
+  style,
+  children,
+}: CardButtonProps): ReactElement {
   function onTouchEnd(event: TouchEvent): void {
     if (liftedFromKey(event)) onPress();
     // Stops the click that would press the key again.

@@ -49,7 +49,8 @@ export default function CellHistoryDialog({ round, place, onDismiss }: CellHisto
                 key={entry.id}
                 title={line(entry.authorName, entry)}
                 detail={
-                  formatInstant(entry.updatedAt) + (entry.outcome === 'superseded' ? ' · arrived after a later change' : '')
+                  formatInstant(entry.updatedAt) +
+                  (entry.outcome === 'superseded' ? ' · arrived after a later change' : '')
                 }
               />
             ))}

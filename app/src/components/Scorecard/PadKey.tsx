@@ -41,7 +41,10 @@ function PadKey({
       disabled={disabled}
       onPress={press}
       pressedColor={colors.outlineVariant}
-      style={[styles.key, { backgroundColor: disabled ? colors.surfaceDisabled : ground, borderColor: colors.outlineVariant }]}
+      style={[
+        styles.key,
+        { backgroundColor: disabled ? colors.surfaceDisabled : ground, borderColor: colors.outlineVariant },
+      ]}
     >
       <Text
         maxFontSizeMultiplier={1.2}

@@ -15,12 +15,21 @@ export default function Card({ children, onPress, accessibilityLabel, style }: C
   const { colors } = useAppTheme();
   const look = [
     styles.card,
-    { backgroundColor: colors.surface, borderColor: colors.outlineVariant, boxShadow: `0 1px 3px ${colors.cardShadow}` },
+    {
+      backgroundColor: colors.surface,
+      borderColor: colors.outlineVariant,
+      boxShadow: `0 1px 3px ${colors.cardShadow}`,
+    },
     style,
   ];
   if (!onPress) return <View style={look}>{children}</View>;
   return (
-    <Pressable role="button" aria-label={accessibilityLabel} onPress={onPress} style={({ pressed }) => [look, pressed && shared.pressed]}>
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={({ pressed }) => [look, pressed && shared.pressed]}
+    >
       {children}
     </Pressable>
   );

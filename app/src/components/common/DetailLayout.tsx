@@ -3,7 +3,8 @@ import QueryView, { type Loadable } from './QueryView';
 import ScreenLayout, { type ScreenLayoutProps } from './ScreenLayout';
 import ScrollBody from './ScrollBody';
 
-type Content<Data> = { query: Loadable<Data>; children: (data: Data) => ReactNode } | { query?: undefined; children: ReactNode };
+type Content<Data> =
+  { query: Loadable<Data>; children: (data: Data) => ReactNode } | { query?: undefined; children: ReactNode };
 
 type DetailLayoutProps<Data> = Omit<ScreenLayoutProps, 'children'> &
   Content<Data> & {

@@ -33,7 +33,14 @@ export default function EmptyState({ title, message, icon, action }: EmptyStateP
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
-  badge: { width: 88, height: 88, borderRadius: 44, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.sm },
+  badge: {
+    width: 88,
+    height: 88,
+    borderRadius: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+  },
   title: { fontSize: 18, fontWeight: '700' },
   action: { marginTop: spacing.sm },
 });

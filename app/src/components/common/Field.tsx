@@ -13,7 +13,14 @@ export interface FieldProps {
 }
 
 /** A label above a control, and its error or hint beneath. */
-export default function Field({ label, error, hint, hideLabel, style, children }: FieldProps & { children: ReactNode }): ReactElement {
+export default function Field({
+  label,
+  error,
+  hint,
+  hideLabel,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.field, style]}>
@@ -24,7 +31,10 @@ export default function Field({ label, error, hint, hideLabel, style, children }
       )}
       {children}
       {error || hint ? (
-        <Text role={error ? 'alert' : undefined} style={[styles.note, { color: error ? colors.error : colors.onSurfaceVariant }]}>
+        <Text
+          role={error ? 'alert' : undefined}
+          style={[styles.note, { color: error ? colors.error : colors.onSurfaceVariant }]}
+        >
           {error || hint}
         </Text>
       ) : null}

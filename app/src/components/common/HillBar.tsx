@@ -10,6 +10,7 @@ import { shared } from '@/styles/shared';
 import { brand, useAppTheme } from '@/theme';
 import Hills from './Hills';
 import Mark from './Mark';
+import { pressOnSpace } from './pressOnSpace';
 
 interface HillBarProps {
   active: TabName;
@@ -38,12 +39,14 @@ function HillBar({ active }: HillBarProps): ReactElement | null {
   function tab(name: TabName): ReactElement {
     const lit = name === active;
     const color = lit ? brand.gold : colors.onHill;
+    const open = (): void => navigation.navigate('Tabs', { screen: name }, { pop: true });
     return (
       <Pressable
         role="tab"
         aria-label={name}
         aria-selected={lit}
-        onPress={() => navigation.navigate('Tabs', { screen: name }, { pop: true })}
+        onPress={open}
+        {...pressOnSpace(open)}
         style={({ pressed }) => [styles.tab, pressed && shared.pressed]}
       >
         <Icon source={ICONS[name][lit ? 0 : 1]} size={26} color={color} />

@@ -45,5 +45,12 @@ export default function ListRow({ title, detail, icon, onPress, danger, children
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  body: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 });

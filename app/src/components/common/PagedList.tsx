@@ -57,7 +57,9 @@ export default function PagedList<Item>(props: PagedListProps<Item>): ReactEleme
       ListFooterComponent={
         <>
           {query.isFetchingNextPage && <Loading />}
-          {query.isFetchNextPageError && <Notice action={{ label: 'Try again', onPress: loadMore }}>The rest did not load.</Notice>}
+          {query.isFetchNextPageError && (
+            <Notice action={{ label: 'Try again', onPress: loadMore }}>The rest did not load.</Notice>
+          )}
           {after}
         </>
       }

@@ -19,7 +19,10 @@ export default function PhoneFrame({ children }: PhoneFrameProps): ReactElement 
         style={[
           styles.screen,
           { backgroundColor: colors.background },
-          framed && [styles.phone, { borderColor: colors.outlineVariant, boxShadow: `0 12px 48px ${colors.cardShadow}` }],
+          framed && [
+            styles.phone,
+            { borderColor: colors.outlineVariant, boxShadow: `0 12px 48px ${colors.cardShadow}` },
+          ],
         ]}
       >
         {children}

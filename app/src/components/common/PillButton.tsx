@@ -41,7 +41,11 @@ export default function PillButton(props: PillButtonProps): ReactElement {
         style,
       ]}
     >
-      {busy ? <ActivityIndicator size={20} color={color} aria-hidden /> : icon && <Icon source={icon} size={20} color={color} />}
+      {busy ? (
+        <ActivityIndicator size={20} color={color} aria-hidden />
+      ) : (
+        icon && <Icon source={icon} size={20} color={color} />
+      )}
       <Text variant="labelLarge" style={[styles.label, { color }]}>
         {label}
       </Text>

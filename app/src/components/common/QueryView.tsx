@@ -24,12 +24,28 @@ export default function QueryView<Data>({ query, children }: QueryViewProps<Data
   const retry = { label: 'Try again', tone: 'tonal', onPress: () => void query.refetch() } as const;
 
   if (hasStatus(error, 404)) {
-    return <EmptyState icon="flag-off-outline" title="Not found" message="It may have been deleted, or it is not shared with you." />;
+    return (
+      <EmptyState
+        icon="flag-off-outline"
+        title="Not found"
+        message="It may have been deleted, or it is not shared with you."
+      />
+    );
   }
   if (data !== undefined) return <>{children(data)}</>;
   if (isPaused || hasStatus(error, 0) || (!online && !error)) {
-    return <EmptyState icon="cloud-off-outline" title="You are offline" message="This will load when you have signal." action={retry} />;
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        title="You are offline"
+        message="This will load when you have signal."
+        action={retry}
+      />
+    );
   }
-  if (error) return <EmptyState icon="alert-circle-outline" title="This did not load" message={messageOf(error)} action={retry} />;
+  if (error)
+    return (
+      <EmptyState icon="alert-circle-outline" title="This did not load" message={messageOf(error)} action={retry} />
+    );
   return <Loading />;
 }

@@ -34,14 +34,19 @@ export default function ScreenLayout({ pinned, footer, tab, children, ...header 
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const clearance = keyboardShown ? 0 : insets.bottom + (inTabs || tab ? HILL_BAR_HEIGHT : 0);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[shared.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[shared.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
+    >
       <ScreenHeader {...header} />
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
       <BottomClearance value={footer ? 0 : clearance}>
         <View style={shared.fill}>{children}</View>
       </BottomClearance>
       {footer ? (
-        <View style={[styles.footer, { borderColor: colors.outlineVariant, paddingBottom: clearance + spacing.md }]}>{footer}</View>
+        <View style={[styles.footer, { borderColor: colors.outlineVariant, paddingBottom: clearance + spacing.md }]}>
+          {footer}
+        </View>
       ) : null}
       {tab && <HillBar active={tab} />}
     </KeyboardAvoidingView>
@@ -50,5 +55,10 @@ export default function ScreenLayout({ pinned, footer, tab, children, ...header 
 
 const styles = StyleSheet.create({
   pinned: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

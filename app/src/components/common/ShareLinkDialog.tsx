@@ -33,7 +33,12 @@ export default function ShareLinkDialog({ path, message, children, ...sheet }: S
       />
       {canShare && (
         // Closing the system's sheet rejects on the web, and is no failure.
-        <PillButton label="Share" icon="share-variant" style={shared.grow} onPress={() => void Share.share({ message: url }).catch(() => undefined)} />
+        <PillButton
+          label="Share"
+          icon="share-variant"
+          style={shared.grow}
+          onPress={() => void Share.share({ message: url }).catch(() => undefined)}
+        />
       )}
     </View>
   );

@@ -8,7 +8,8 @@ import { spacing, useAppTheme } from '@/theme';
 
 function ToastBody({ type, text1, text2, isVisible, onPress, hide }: ToastConfigParams<unknown>): ReactElement {
   const { colors } = useAppTheme();
-  const [backgroundColor, color] = type === 'error' ? [colors.error, colors.onError] : [colors.inverseSurface, colors.inverseOnSurface];
+  const [backgroundColor, color] =
+    type === 'error' ? [colors.error, colors.onError] : [colors.inverseSurface, colors.inverseOnSurface];
 
   function press(): void {
     hide();

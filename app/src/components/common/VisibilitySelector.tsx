@@ -26,7 +26,11 @@ const HINTS: Record<Visibility, string> = {
   public: 'Anyone signed in can see it.',
 };
 
-export default function VisibilitySelector({ label = 'Visibility', hints, ...choice }: VisibilitySelectorProps): ReactElement {
+export default function VisibilitySelector({
+  label = 'Visibility',
+  hints,
+  ...choice
+}: VisibilitySelectorProps): ReactElement {
   return (
     <View style={styles.selector}>
       <SegmentedHeader choiceLabel={label} segments={CHOICES} {...choice} />

@@ -1,7 +1,9 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export type SharedFile = { name: string; mimeType: string } & ({ content: string | Uint8Array<ArrayBuffer> } | { uri: string });
+export type SharedFile = { name: string; mimeType: string } & (
+  { content: string | Uint8Array<ArrayBuffer> } | { uri: string }
+);
 
 /** Hands a file to the system's share sheet, from which it can also be saved. A browser downloads it. */
 export async function shareFile(shared: SharedFile): Promise<void> {
