@@ -62,13 +62,16 @@ export function signedOut(): HttpError {
   return new HttpError(401, 'unauthorised', 'Sign in again');
 }
 
+const needsSession = ({ is404, routeOptions }: FastifyRequest): boolean => !is404 && !routeOptions.config.public;
+
 export function requireSessions(app: FastifyInstance): void {
   app.decorateRequest('userId', '');
   app.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.public) return;
-    const token = bearerToken(request);
-    const userId = token && (await sessionUser(app.db, token));
-    if (!userId) throw signedOut();
-    request.userId = userId;
+    const token = needsSession(request) && bearerToken(request);
+    if (token) request.userId = (await sessionUser(app.db, token)) ?? '';
+  });
+  // A route's rate limit runs between these two hooks, so it also counts the requests that are refused here.
+  app.addHook('preParsing', async (request) => {
+    if (needsSession(request) && !request.userId) throw signedOut();
   });
 }

@@ -9,7 +9,7 @@ const REQUESTS_PER_MINUTE_BY_ADDRESS = 12_000;
 const CALLERS_REMEMBERED = 50_000;
 
 /**
- * A route's own limit, as `config: { rateLimit: perMinute(30) }`. It counts by user, or on a public route by address.
+ * A route's own limit, as `config: { rateLimit: perMinute(30) }`. It counts by user, or with no session by address.
  * RATE_LIMIT_PER_MINUTE raises it.
  */
 export function perMinute(limit: number): RateLimitOptions {

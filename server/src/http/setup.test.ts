@@ -16,6 +16,15 @@ test('one golfer who passes the rate limit does not hold up another on the same 
   expect((await ben.send('GET', '/me')).status).toBe(200);
 });
 
+test('requests with a dead token are counted by address, and hold up nobody who is signed in', async () => {
+  const cara = await server.signUp('Cara');
+  const statuses = [];
+  for (let sent = 0; sent < 4; sent++) statuses.push((await request(`${server.url}/me/export`, 'GET', 'dead')).status);
+  expect(statuses).toEqual([401, 401, 401, 429]);
+  const reply = await server.app.inject({ url: '/me/export', headers: { authorization: `Bearer ${cara.token}` } });
+  expect(reply.statusCode).toBe(200);
+});
+
 test.each([
   [413, 'application/json', JSON.stringify('x'.repeat(MAX_BODY_BYTES))],
   [400, 'application/json', '{"providerToken":'],
