@@ -12,6 +12,9 @@ interface NoticeProps {
   action?: PillButtonProps;
 }
 
+/** An action of up to this many letters, such as OK, stays beside the words. A longer one may drop below them. */
+const SHORT_ACTION = 5;
+
 /** A line of explanation on a tinted ground: a hint, a limit or a failed save. */
 export default function Notice({ children, tone = 'info', icon, action }: NoticeProps): ReactElement {
   const { colors } = useAppTheme();
@@ -20,11 +23,9 @@ export default function Notice({ children, tone = 'info', icon, action }: Notice
     warning: { ground: colors.tertiaryContainer, color: colors.onTertiaryContainer, symbol: 'alert-outline' },
     error: { ground: colors.errorContainer, color: colors.onErrorContainer, symbol: 'alert-circle-outline' },
   }[tone];
+  const layout = action && action.label.length > SHORT_ACTION ? shared.wrap : shared.row;
   return (
-    <View
-      role={tone === 'error' ? 'alert' : 'status'}
-      style={[shared.wrap, styles.notice, { backgroundColor: ground }]}
-    >
+    <View role={tone === 'error' ? 'alert' : 'status'} style={[layout, styles.notice, { backgroundColor: ground }]}>
       <View style={[shared.row, shared.beside]}>
         {/* A bare SVG shrinks beside long text in a browser. */}
         <View>
