@@ -23,6 +23,7 @@ export default function MemberRow({ member, isMe, onPress }: MemberRowProps): Re
     role === 'organiser' && 'Organiser',
     !userId && 'Guest',
     foursome && `Group ${foursome}`,
+    cramped && handicapIndex === null && 'No index',
   ]
     .filter(Boolean)
     .join(' · ');
@@ -33,11 +34,12 @@ export default function MemberRow({ member, isMe, onPress }: MemberRowProps): Re
         <Text style={[styles.name, { color: colors.onSurface }]}>{name}</Text>
         {detail ? <Text style={[styles.detail, { color: colors.onSurfaceVariant }]}>{detail}</Text> : null}
       </View>
-      {handicapIndex === null ? (
+      {handicapIndex === null && !cramped && (
         <Text maxFontSizeMultiplier={1.3} style={[styles.detail, { color: colors.onSurfaceVariant }]}>
           No index
         </Text>
-      ) : (
+      )}
+      {handicapIndex !== null && (
         <Text
           maxFontSizeMultiplier={1.5}
           style={[styles.name, shared.bold, shared.figures, { color: colors.onSurface }]}

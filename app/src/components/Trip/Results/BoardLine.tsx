@@ -3,6 +3,7 @@ import { counted, formatSigned, formatToPar } from '@golf/core/scoring/format';
 import { memo, type ReactElement } from 'react';
 import { Animated, Pressable, StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
 import { Icon } from 'react-native-paper';
+import { useCramped } from '@/hooks/useCramped';
 import { useSlide } from '@/hooks/useSlide';
 import { shared } from '@/styles/shared';
 import { teamColor } from '@/styles/teamColor';
@@ -34,6 +35,7 @@ function noteOn({ rank, holesPlayed, missedDays, adjustment }: BoardRow): string
 /** One player on the leaderboard. It slides to its new place when the order changes. */
 function BoardLine({ position, narrow, isMe, onPress, ...row }: BoardLineProps): ReactElement {
   const { colors } = useAppTheme();
+  const cramped = useCramped();
   const translateY = useSlide(position * HEIGHT);
   const { id, name, rank, total, toPar, holesPlayed, team } = row;
   const place = formatPlace(row);
@@ -56,6 +58,11 @@ function BoardLine({ position, narrow, isMe, onPress, ...row }: BoardLineProps):
     <Text numberOfLines={lines} maxFontSizeMultiplier={BOARD_FONT_SCALE} style={[styles.cell, style, { color }]}>
       {text}
     </Text>
+  );
+  const score = cell(
+    toPar === null ? '–' : formatToPar(toPar),
+    [columns.toPar, styles.toPar],
+    toPar && toPar < 0 ? colors.underPar : undefined,
   );
 
   return (
@@ -83,16 +90,19 @@ function BoardLine({ position, narrow, isMe, onPress, ...row }: BoardLineProps):
           cell(place, columns.rank, colors.onSurfaceVariant)
         )}
         <View style={shared.grow}>
-          {cell(name, styles.name, undefined, under ? 1 : 2)}
-          {under ? cell(under, styles.note, colors.onSurfaceVariant) : null}
+          {cell(name, styles.name, undefined, under || cramped ? 1 : 2)}
+          {cramped ? (
+            <View style={shared.row}>
+              {cell(under, [styles.note, shared.grow], colors.onSurfaceVariant)}
+              {score}
+            </View>
+          ) : (
+            under !== '' && cell(under, styles.note, colors.onSurfaceVariant)
+          )}
         </View>
         {!narrow && cell(holesPlayed || '–', columns.holes, colors.onSurfaceVariant)}
         {!narrow && cell(strokes, columns.total)}
-        {cell(
-          toPar === null ? '–' : formatToPar(toPar),
-          [columns.toPar, styles.toPar],
-          toPar && toPar < 0 ? colors.underPar : undefined,
-        )}
+        {!cramped && score}
       </Pressable>
     </Animated.View>
   );
@@ -115,5 +125,5 @@ const styles = StyleSheet.create({
   cell: { fontSize: 14, fontVariant: ['tabular-nums'] },
   name: { fontSize: 15, lineHeight: 19, fontWeight: '600' },
   note: { fontSize: 12 },
-  toPar: { fontSize: 16, fontWeight: '700' },
+  toPar: { fontSize: 16, lineHeight: 20, fontWeight: '700' },
 });
