@@ -70,16 +70,19 @@ test('Home catches up with scores that were entered in front of it, with no sign
   await expect(page.getByRole('button', { name: /In progress.*1 of 18 holes.*Ana −1.*Ben \+2/ })).toBeVisible();
 });
 
-test('the round list loads page after page as it scrolls', async ({ golfer }) => {
+test('the round list draws ahead and loads page after page, though the browser is never idle', async ({ golfer }) => {
   const ana = await golfer('Ana');
   await playRound(ana, [ana, 'The oldest'], [[4], [5]], { date: '2025-01-01' });
   const course = await addCourse(ana);
   await Promise.all(
     Array.from({ length: 55 }, (_, over) => playRound(ana, [ana, 'Ben'], [over % 30, 14].map(cardOverPar), course)),
   );
+  await ana.page.addInitScript(() => (window.requestIdleCallback = () => 1));
   await ana.page.goto('/');
   await ana.page.getByRole('button', { name: 'All rounds' }).click();
   await expect(ana.page).toHaveURL('/round');
+  const last = ana.page.getByRole('button', { name: /18 holes/ }).last();
+  await expect.poll(async () => (await last.boundingBox()).y).toBeGreaterThan(2 * ana.page.viewportSize().height);
   await expectAccessible(ana.page);
   await screenshot(ana.page, 'rounds');
 

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { keepListsDrawing } from '@/components/common/keepListsDrawing';
 import { followAddress, forgetAddress } from '@/navigation/address';
 import { forgetPlace, loadPlace } from '@/navigation/lastPlace';
 import { loadLazyScreens } from '@/navigation/lazyScreen';
@@ -33,6 +34,7 @@ async function afterFirstScreen(): Promise<void> {
 
 async function start(): Promise<void> {
   void startCrashReports();
+  keepListsDrawing();
   await restoreSession();
   await Promise.allSettled([
     restoreQueries(),
