@@ -8,6 +8,7 @@ import tseslint from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
 const SERVER = ['@golf/server/*'];
+const BOX = 'JSXElement[openingElement.name.name=/^(View|Pressable|ScrollView|Card)$/]';
 
 /** Imports run one way: screens → components and hooks → stores and services → core, and server → core. */
 function mayNotImport(files, group) {
@@ -51,6 +52,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Every colour lives in theme/.' },
+        {
+          selector: `${BOX} > JSXText[value=/\\S/], ${BOX} > JSXExpressionContainer[expression.type=/Literal$/]`,
+          message: 'A phone allows text only inside a Text, though a browser draws it anywhere.',
+        },
       ],
     },
   },

@@ -60,7 +60,6 @@ export default function StopCard({ item, detail, notes, onPress, children }: Sto
         )}
         {point && (
           <View style={cramped && styles.corner}>
-            {' '}
             <IconAction
               icon="directions"
               label={`Directions to ${placeName || title}`}
