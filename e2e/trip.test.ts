@@ -158,7 +158,7 @@ test('a member in another time zone sees where to be, follows the scores and lea
   await openTab(page, 'Cup');
   await expect(page.getByRole('region', { name: 'Cup score' })).toContainText('2½ of 4 points wins the cup');
   await look(page, 'cup');
-  await openTab(page, 'Cards');
+  await page.getByRole('tab', { name: 'Cards' }).press('Space');
   await expect(button(page, /^Harbour Links.*Fay Wu/)).toBeVisible();
   await look(page, 'cards');
   await openTab(page, 'Settlement');

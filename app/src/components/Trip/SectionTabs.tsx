@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { pressOnSpace } from '@/components/common/pressOnSpace';
 import type { Segment } from '@/components/common/SegmentedHeader';
 import { spacing, TAP_TARGET, useAppTheme } from '@/theme';
 
@@ -9,7 +10,7 @@ interface SectionTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** The parts of one of a trip's tabs: underlined words, quieter than the tabs above them. They scroll where they do not fit. */
+/** The parts of one of a trip's tabs: underlined words, quieter than the tabs above. They scroll if they must. */
 export default function SectionTabs<Value extends string>(props: SectionTabsProps<Value>): ReactElement {
   const { sections, value, onChange } = props;
   const { colors } = useAppTheme();
@@ -23,12 +24,14 @@ export default function SectionTabs<Value extends string>(props: SectionTabsProp
     >
       {sections.map((section) => {
         const chosen = section.value === value;
+        const choose = (): void => onChange(section.value);
         return (
           <Pressable
             key={section.value}
             role="tab"
             aria-selected={chosen}
-            onPress={() => onChange(section.value)}
+            onPress={choose}
+            {...pressOnSpace(choose)}
             style={({ pressed }) => [styles.tab, pressed && { backgroundColor: colors.pressed }]}
           >
             <Text
