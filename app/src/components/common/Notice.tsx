@@ -27,10 +27,7 @@ export default function Notice({ children, tone = 'info', icon, action }: Notice
   return (
     <View role={tone === 'error' ? 'alert' : 'status'} style={[layout, styles.notice, { backgroundColor: ground }]}>
       <View style={[shared.row, shared.beside]}>
-        {/* A bare SVG shrinks beside long text in a browser. */}
-        <View>
-          <Icon source={icon ?? symbol} size={20} color={color} />
-        </View>
+        <Icon source={icon ?? symbol} size={20} color={color} />
         <Text variant="bodyMedium" style={[shared.beside, { color }]}>
           {children}
         </Text>
