@@ -1,5 +1,7 @@
 import type { BoardRow } from '@golf/core/schemas/tripResults';
 
+export const PICK_UP_MARK = '*';
+
 /** "4", or "T2" where it is shared. */
 export function formatPlace({ rank, tied }: Pick<BoardRow, 'rank' | 'tied'>): string {
   return rank === null ? '–' : `${tied ? 'T' : ''}${rank}`;
@@ -7,5 +9,5 @@ export function formatPlace({ rank, tied }: Pick<BoardRow, 'rank' | 'tied'>): st
 
 /** Strokes, with a star where they include a pick-up. */
 export function formatTotal({ total, pickedUp }: Pick<BoardRow, 'total' | 'pickedUp'>): string {
-  return total === null ? '–' : `${total}${pickedUp ? '*' : ''}`;
+  return total === null ? '–' : `${total}${pickedUp ? PICK_UP_MARK : ''}`;
 }

@@ -15,6 +15,7 @@ import SectionTitle from '@/components/common/SectionTitle';
 import { useCramped } from '@/hooks/useCramped';
 import { shared } from '@/styles/shared';
 import { spacing, useAppTheme } from '@/theme';
+import { formatTotal } from '@/utils/boardText';
 
 interface FinalScoresCardProps {
   round: Round;
@@ -65,7 +66,7 @@ export default function FinalScoresCard({ round }: FinalScoresCardProps): ReactE
         {board.map(({ item: { player, result }, rank }) => {
           const leads = rank === 1 && board.length > 1;
           const details = detailsOf(round, player, result);
-          const gross = result.gross === null ? '–' : `${result.gross}${result.pickedUp ? '*' : ''}`;
+          const gross = formatTotal({ total: result.gross, pickedUp: result.pickedUp });
           const toPar = result.toPar === null ? '–' : formatToPar(result.toPar);
           const spoken = [
             `${rank ?? 'Unranked'}. ${player.name}`,

@@ -8,6 +8,7 @@ import { playedHoles, playerResult } from '@golf/core/scoring/playerResult';
 import { strokesByHole } from '@golf/core/scoring/strokes';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { SyncState } from '@/services/sync/state';
+import { formatTotal } from '@/utils/boardText';
 
 export interface CellModel {
   roundPlayerId: string;
@@ -55,7 +56,6 @@ interface Column {
 }
 
 const BLANK = '–';
-export const PICK_UP_MARK = '*';
 
 function columnOf(round: Round, player: RoundPlayer, scores: HoleScore[], { userId, net, bests }: CardView): Column {
   const card = { ...round, scores };
@@ -86,8 +86,7 @@ function columnOf(round: Round, player: RoundPlayer, scores: HoleScore[], { user
   );
   const result = playerResult(card, player);
   const [total, toPar] = net ? [result.net, result.netToPar] : [result.gross, result.toPar];
-  const marked = total === null ? BLANK : `${total}${result.pickedUp ? PICK_UP_MARK : ''}`;
-  return { playerName: player.name, cells, nines, toPar, total: marked };
+  return { playerName: player.name, cells, nines, toPar, total: formatTotal({ total, pickedUp: result.pickedUp }) };
 }
 
 const lastColumns = new WeakMap<RoundPlayer, { madeFrom: unknown[]; column: Column }>();
@@ -97,6 +96,7 @@ function latestColumnOf(round: Round, player: RoundPlayer, view: CardView): Colu
   const scores = round.scores.filter((cell) => cell.roundPlayerId === player.id);
   const madeFrom = [round.tees, round.holes, view, ...scores];
   const last = lastColumns.get(player);
+  // zustand's `shallow` would build two maps for each player on every tap.
   if (last?.madeFrom.length === madeFrom.length && madeFrom.every((part, at) => part === last.madeFrom[at])) {
     return last.column;
   }

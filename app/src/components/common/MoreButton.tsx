@@ -1,9 +1,9 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import type { Pageable } from '@/hooks/usePagedQuery';
 import PillButton from './PillButton';
 
 interface MoreButtonProps {
-  query: Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError' | 'fetchNextPage'>;
+  query: Pageable;
   label?: string;
 }
 

@@ -6,6 +6,7 @@ import { Text } from 'react-native-paper';
 import CoverPhoto from '@/components/Media/CoverPhoto';
 import { shared } from '@/styles/shared';
 import { spacing } from '@/theme';
+import { formatTotal } from '@/utils/boardText';
 import { formatDay } from '@/utils/dates';
 import Card from './Card';
 import Muted from './Muted';
@@ -32,7 +33,7 @@ export function leadersOf({ players, status, holeCount }: RoundSummary): Player[
 }
 
 function scoreOf({ gross, pickedUp }: Player): string | null {
-  return gross === null ? null : `${gross}${pickedUp ? '*' : ''}`;
+  return gross === null ? null : formatTotal({ total: gross, pickedUp });
 }
 
 /** A round in a list. It opens the recap of a locked round, and the card of any other. */

@@ -9,7 +9,7 @@ import Notice from '@/components/common/Notice';
 import PillButton from '@/components/common/PillButton';
 import { useAction } from '@/hooks/useAction';
 import { useMorePages } from '@/hooks/useMorePages';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { usePagedQuery, withItems } from '@/hooks/usePagedQuery';
 import { linkRound } from '@/services/api/tripChanges';
 import { useMe } from '@/stores/session';
 import { formatDay } from '@/utils/dates';
@@ -41,9 +41,8 @@ export default function LinkableRounds({ trip }: LinkableRoundsProps): ReactElem
       title="Link a round"
       subtitle={trip.name}
       query={{
-        ...rounds,
+        ...withItems(rounds, searching ? undefined : linkable),
         isFetchingNextPage: rounds.isFetchingNextPage && !searching,
-        data: searching ? undefined : linkable,
       }}
       header={<Notice>Everyone on the trip sees a linked round, and it counts on the leaderboard.</Notice>}
       empty={{ icon: 'link-variant', title: 'No rounds to link', message: 'Rounds that you host appear here.' }}

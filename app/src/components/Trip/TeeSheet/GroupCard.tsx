@@ -29,7 +29,7 @@ export default function GroupCard(props: GroupCardProps): ReactElement {
     <View role="group" aria-label={name}>
       <Card style={styles.card}>
         <View style={[shared.wrap, styles.heading]}>
-          <Text variant="titleMedium" style={styles.title}>
+          <Text variant="titleMedium" style={shared.beside}>
             {time && <Text style={[styles.time, shared.figures]}>{time} </Text>} {name}
           </Text>
           {aside}
@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
   },
   time: { fontSize: 18, fontWeight: '700' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 6 },
-  title: { flexGrow: 1, flexShrink: 1 },
   wholeLine: { width: '100%' },
   tile: { width: '49%' },
 });
